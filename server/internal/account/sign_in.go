@@ -1,0 +1,45 @@
+package account
+
+import (
+	"context"
+	"fmt"
+
+	"gorm.io/gorm"
+
+	"pitkaki/server/internal/model"
+)
+
+const signInPurpose = "sign-in"
+
+// RequestSignInCode sends a code to typedContact, whether or not it has an account.
+func (service *Service) RequestSignInCode(ctx context.Context, typedContact, clientAddress string) error {
+	contact, err := ParseContact(typedContact)
+	if err != nil {
+		return err
+	}
+	return service.sendCode(ctx, codeScope{contact: contact, purpose: signInPurpose}, clientAddress)
+}
+
+// VerifySignInCode returns a session token and the user of typedContact, who is created on first use.
+func (service *Service) VerifySignInCode(ctx context.Context, typedContact, typedCode string) (string, model.User, error) {
+	contact, err := ParseContact(typedContact)
+	if err != nil {
+		return "", model.User{}, err
+	}
+	if err := service.consumeCode(ctx, codeScope{contact: contact, purpose: signInPurpose}, typedCode); err != nil {
+		return "", model.User{}, err
+	}
+	var user model.User
+	var token string
+	err = service.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		// The no-op update makes RETURNING yield an existing row too.
+		upsert := fmt.Sprintf(`INSERT INTO users (%[1]s, created_at) VALUES (?, ?)
+			ON CONFLICT (%[1]s) DO UPDATE SET %[1]s = excluded.%[1]s RETURNING *`, contact.getColumn())
+		if err := tx.Raw(upsert, contact.Value, service.clock.Now()).Scan(&user).Error; err != nil {
+			return fmt.Errorf("find or create user: %w", err)
+		}
+		token, err = service.createSession(tx, user.ID)
+		return err
+	})
+	return token, user, err
+}

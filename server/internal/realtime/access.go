@@ -1,0 +1,80 @@
+package realtime
+
+import (
+	"context"
+	"slices"
+
+	"github.com/zishang520/socket.io/servers/socket/v3"
+	"github.com/zishang520/socket.io/v3/pkg/types"
+
+	"pitkaki/server/internal/apperror"
+	"pitkaki/server/internal/catalog"
+	"pitkaki/server/internal/event"
+	"pitkaki/server/internal/model"
+	"pitkaki/server/internal/wire"
+)
+
+func (hub *Hub) authenticateSocket(client *socket.Socket, next func(*socket.ExtendedError)) {
+	ctx, cancel := context.WithTimeout(context.Background(), handlerTimeout)
+	defer cancel()
+	if err := hub.joinRooms(ctx, client); err != nil {
+		refusal := wire.ToError(wire.ClassifyError(err))
+		next(socket.NewExtendedError(refusal.Message, refusal))
+		return
+	}
+	next(nil)
+}
+
+// authenticate checks the session of client against the database.
+func (hub *Hub) authenticate(ctx context.Context, client *socket.Socket) (model.Actor, error) {
+	token, _ := client.Handshake().Auth["token"].(string)
+	return hub.Accounts.Authenticate(ctx, token)
+}
+
+// joinRooms puts client in exactly the rooms that its user may hear.
+func (hub *Hub) joinRooms(ctx context.Context, client *socket.Socket) error {
+	actor, err := hub.authenticate(ctx, client)
+	if err != nil {
+		return err
+	}
+	rooms := []event.Room{event.UserRoom(actor.UserID)}
+	if actor.RequireWorkshop() == nil {
+		areaIDs, err := hub.Workshops.ListServedAreas(ctx, actor)
+		if err != nil {
+			return err
+		}
+		rooms = append(rooms, event.WorkshopRoom(actor.WorkshopID), event.AreaRoom(catalog.AnywhereID))
+		for _, areaID := range areaIDs {
+			rooms = append(rooms, event.AreaRoom(areaID))
+		}
+	}
+	allowedRooms := append(toSocketRooms(rooms), socket.Room(client.Id()))
+	for _, room := range client.Rooms().Keys() {
+		if !slices.Contains(allowedRooms, room) {
+			client.Leave(room)
+		}
+	}
+	client.Join(allowedRooms...)
+	return nil
+}
+
+func (hub *Hub) refreshAccess(ctx context.Context, rooms []socket.Room) {
+	ctx, cancel := context.WithTimeout(ctx, handlerTimeout)
+	defer cancel()
+	namespace := hub.server.Sockets()
+	for _, id := range namespace.Adapter().Sockets(types.NewSet(rooms...)).Keys() {
+		client, ok := namespace.Sockets().Load(id)
+		if !ok {
+			continue
+		}
+		switch err := hub.joinRooms(ctx, client); {
+		case err == nil:
+			_ = client.Emit(string(event.AccessChanged))
+		case wire.ClassifyError(err).Kind == apperror.KindUnauthenticated:
+			client.Disconnect(true)
+		default:
+			// Access is unknown, so the client must reconnect and be checked then.
+			client.Conn().Close(false)
+		}
+	}
+}
