@@ -20,3 +20,21 @@ CREATE INDEX notifications_user ON notifications (user_id, created_at DESC, id D
 CREATE INDEX notifications_workshop ON notifications (workshop_id, created_at DESC, id DESC)
     WHERE workshop_id IS NOT NULL;
 CREATE INDEX notifications_mentioned_user ON notifications (mentioned_user_id) WHERE mentioned_user_id IS NOT NULL;
+CREATE INDEX notifications_user_unread ON notifications (user_id) WHERE user_id IS NOT NULL AND read_at IS NULL;
+CREATE INDEX notifications_workshop_unread ON notifications (workshop_id)
+    WHERE workshop_id IS NOT NULL AND read_at IS NULL;
+CREATE INDEX notifications_created ON notifications (created_at);
+
+-- The push outbox: one row for each notification and device.
+CREATE TABLE push_deliveries (
+    id bigint GENERATED ALWAYS AS IDENTITY PRIMARY KEY,
+    notification_id uuid NOT NULL REFERENCES notifications ON DELETE CASCADE,
+    -- No foreign key, so that a concurrent sign-out cannot fail the transaction that notifies.
+    session_id uuid NOT NULL,
+    queue text NOT NULL CHECK (queue IN ('urgent', 'bulk')),
+    status text NOT NULL DEFAULT 'pending' CHECK (status IN ('pending', 'sending', 'sent', 'skipped', 'failed')),
+    attempt_count integer NOT NULL DEFAULT 0,
+    next_attempt_at timestamptz NOT NULL
+);
+CREATE INDEX push_deliveries_due ON push_deliveries (queue, next_attempt_at) WHERE status = 'pending';
+CREATE INDEX push_deliveries_notification ON push_deliveries (notification_id);

@@ -1,0 +1,67 @@
+package notification
+
+import (
+	"context"
+	"fmt"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"pitkaki/server/internal/database"
+	"pitkaki/server/internal/model"
+)
+
+// Inbox is one page of the actor's notifications, with the unread count of all pages.
+type Inbox struct {
+	database.Page[model.Notification]
+	UnreadCount int
+}
+
+// GetNotification loads a notification for the rooms of its event. It does not authorize.
+func (service *Service) GetNotification(ctx context.Context, id uuid.UUID) (model.Notification, error) {
+	return database.TakeRow[model.Notification](service.db.WithContext(ctx).Where("id = ?", id), "notification")
+}
+
+// ListNotifications returns the notifications of the actor and the actor's workshop, newest first.
+func (service *Service) ListNotifications(ctx context.Context, actor model.Actor, request database.PageRequest) (Inbox, error) {
+	db := service.db.WithContext(ctx)
+	page, err := database.FindNewestFirst(filterByRecipient(db, actor), request, "created_at", "id",
+		func(row model.Notification) database.TimeKey { return database.TimeKey{Time: row.CreatedAt, ID: row.ID} })
+	if err != nil {
+		return Inbox{}, err
+	}
+	var unreadCount int64
+	if err := filterByRecipient(db, actor).Where("read_at IS NULL").Count(&unreadCount).Error; err != nil {
+		return Inbox{}, fmt.Errorf("count unread notifications: %w", err)
+	}
+	return Inbox{Page: page, UnreadCount: int(unreadCount)}, nil
+}
+
+// MarkRead marks the actor's notifications with the given ids read, or all of them when ids is nil.
+func (service *Service) MarkRead(ctx context.Context, actor model.Actor, ids *[]uuid.UUID) error {
+	query := filterByRecipient(service.db.WithContext(ctx), actor)
+	if ids != nil {
+		query = query.Where("id IN ?", *ids)
+	}
+	return markRead(query)
+}
+
+// MarkSubjectRead marks the actor's notifications about subjectID read.
+func MarkSubjectRead(tx *gorm.DB, actor model.Actor, subjectID uuid.UUID) error {
+	return markRead(filterByRecipient(tx, actor).Where("subject_id = ?", subjectID))
+}
+
+func markRead(query *gorm.DB) error {
+	if err := query.Where("read_at IS NULL").Update("read_at", query.NowFunc()).Error; err != nil {
+		return fmt.Errorf("mark notifications read: %w", err)
+	}
+	return nil
+}
+
+func filterByRecipient(db *gorm.DB, actor model.Actor) *gorm.DB {
+	query := db.Model(&model.Notification{})
+	if actor.WorkshopID == uuid.Nil {
+		return query.Where("user_id = ?", actor.UserID)
+	}
+	return query.Where("(user_id = ? OR workshop_id = ?)", actor.UserID, actor.WorkshopID)
+}
