@@ -1,0 +1,52 @@
+package workshop
+
+import (
+	"fmt"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+)
+
+const minTrackRecordJobCount = 5
+
+// TrackRecord counts a workshop's collected jobs.
+type TrackRecord struct {
+	JobCount int
+	// BilledAsQuotedCount counts final prices of at most the accepted quote, without change orders.
+	BilledAsQuotedCount int
+	// OnTimeCount counts jobs that were ready within the agreed hours. A revised estimate does not move that deadline.
+	OnTimeCount int
+}
+
+const trackRecordQuery = `SELECT count(*) AS job_count,
+		count(*) FILTER (WHERE jobs.final_price_cents <= quotes.price_cents) AS billed_as_quoted_count,
+		count(*) FILTER (WHERE jobs.ready_at <= jobs.started_at + make_interval(hours => jobs.agreed_hours)) AS on_time_count
+	FROM jobs
+	JOIN quotes ON quotes.id = jobs.quote_id
+	WHERE jobs.workshop_id = ? AND jobs.status = 'collected'`
+
+// calculateTrackRecord returns nil below minTrackRecordJobCount.
+func calculateTrackRecord(db *gorm.DB, workshopID uuid.UUID) (*TrackRecord, error) {
+	var record TrackRecord
+	if err := db.Raw(trackRecordQuery, workshopID).Scan(&record).Error; err != nil {
+		return nil, fmt.Errorf("count collected jobs of workshop %s: %w", workshopID, err)
+	}
+	if record.JobCount < minTrackRecordJobCount {
+		return nil, nil
+	}
+	return &record, nil
+}
+
+func countStars(db *gorm.DB, workshopID uuid.UUID) ([5]int, error) {
+	var starCounts [5]int
+	var rows []struct{ Stars, RatingCount int }
+	err := db.Table("ratings").Select("stars, count(*) AS rating_count").
+		Where("workshop_id = ?", workshopID).Group("stars").Scan(&rows).Error
+	if err != nil {
+		return starCounts, fmt.Errorf("count stars of workshop %s: %w", workshopID, err)
+	}
+	for _, row := range rows {
+		starCounts[row.Stars-1] = row.RatingCount
+	}
+	return starCounts, nil
+}
