@@ -26,6 +26,7 @@ CREATE TABLE sessions (
     last_used_at timestamptz NOT NULL DEFAULT now()
 );
 CREATE INDEX sessions_user ON sessions (user_id);
+CREATE INDEX sessions_last_used ON sessions (last_used_at);
 -- A hash index, because a token can exceed the size limit of a B-tree entry.
 ALTER TABLE sessions ADD CONSTRAINT sessions_push_token_unique EXCLUDE USING hash (push_token WITH =);
 

@@ -20,6 +20,8 @@ import (
 const (
 	codeLifetime    = 10 * time.Minute
 	maxCodeAttempts = 5
+
+	invalidCodeMessage = "That code is wrong or has expired."
 )
 
 // codeScope binds a code to one use, so that a code for one purpose cannot serve another.
@@ -66,29 +68,25 @@ func (service *Service) deliverCode(ctx context.Context, contact Contact, code s
 	return service.options.Mail.SendMail(ctx, contact.Value, "Your Pitkaki code", body)
 }
 
-// consumeCode deletes the code of scope if typedCode matches. It runs outside any transaction,
-// because a failed attempt must stay counted.
-func (service *Service) consumeCode(ctx context.Context, scope codeScope, typedCode string) error {
+// consumeCode deletes the code of scope if typedCode matches, and reports whether it did.
+// It runs outside any transaction, because a failed attempt must stay counted.
+func (service *Service) consumeCode(ctx context.Context, scope codeScope, typedCode string) (bool, error) {
 	db := service.db.WithContext(ctx)
-	invalidCodeError := apperror.Unauthenticated("invalid_code", "That code is wrong or has expired.").WithField("code")
 	contactHash := service.hashValues(scope.purpose, scope.contact.Value)
 	attempt := db.Exec(`UPDATE sign_in_codes SET attempt_count = attempt_count + 1
 		WHERE contact_hash = ? AND attempt_count < ? AND expires_at > ?`, contactHash, maxCodeAttempts, service.clock.Now())
 	if attempt.Error != nil {
-		return fmt.Errorf("count code attempt: %w", attempt.Error)
+		return false, fmt.Errorf("count code attempt: %w", attempt.Error)
 	}
 	if attempt.RowsAffected == 0 {
-		return invalidCodeError
+		return false, nil
 	}
 	codeHash := service.hashValues(scope.purpose, scope.contact.Value, strings.Join(strings.Fields(typedCode), ""))
 	deletion := db.Exec("DELETE FROM sign_in_codes WHERE contact_hash = ? AND code_hash = ?", contactHash, codeHash)
 	if deletion.Error != nil {
-		return fmt.Errorf("consume code: %w", deletion.Error)
+		return false, fmt.Errorf("consume code: %w", deletion.Error)
 	}
-	if deletion.RowsAffected == 0 {
-		return invalidCodeError
-	}
-	return nil
+	return deletion.RowsAffected == 1, nil
 }
 
 func (service *Service) hashValues(values ...string) string {

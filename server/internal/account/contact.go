@@ -2,11 +2,16 @@ package account
 
 import (
 	"net/mail"
+	"regexp"
 	"strings"
+	"unicode"
 
 	"pitkaki/server/internal/apperror"
 	"pitkaki/server/internal/phone"
 )
+
+// addressPattern narrows RFC 5322 to ASCII at a public domain name, which every SMTP server accepts.
+var addressPattern = regexp.MustCompile(`^[!-~]+@([a-z0-9-]+\.)+[a-z][a-z0-9-]+$`)
 
 // Contact is a lower-case e-mail address or a mobile number in E.164.
 type Contact struct {
@@ -23,14 +28,16 @@ func ParseContact(text string) (Contact, error) {
 		}
 		return Contact{Value: number, IsPhone: true}, nil
 	}
-	address := strings.ToLower(strings.TrimSpace(text))
+	address := strings.ToLower(strings.TrimFunc(text, isInvisible))
 	parsed, err := mail.ParseAddress(address)
-	_, domain, _ := strings.Cut(address, "@")
-	if err != nil || parsed.Address != address || !strings.Contains(domain, ".") || strings.HasPrefix(domain, "[") {
+	if err != nil || parsed.Address != address || !addressPattern.MatchString(address) {
 		return Contact{}, apperror.InvalidField("contact", "Enter an e-mail address such as name@example.com.")
 	}
 	return Contact{Value: address}, nil
 }
+
+// isInvisible matches whitespace and the format characters (Cf) that surround a pasted address.
+func isInvisible(character rune) bool { return unicode.In(character, unicode.White_Space, unicode.Cf) }
 
 func (contact Contact) getColumn() string {
 	if contact.IsPhone {

@@ -66,11 +66,23 @@ func (service *Service) Authenticate(ctx context.Context, token string) (model.A
 // SignOut ends the actor's session, with its push token and sockets.
 func (service *Service) SignOut(ctx context.Context, actor model.Actor) error {
 	return service.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		if err := tx.Where("id = ?", actor.SessionID).Delete(&model.Session{}).Error; err != nil {
-			return fmt.Errorf("delete session %s: %w", actor.SessionID, err)
-		}
-		return event.PublishAccessChange(tx, event.UserRoom(actor.UserID))
+		return deleteSessions(tx, actor.UserID, gorm.Expr("id = ?", actor.SessionID))
 	})
+}
+
+// SignOutOtherDevices ends every session of the actor but the current one.
+func (service *Service) SignOutOtherDevices(ctx context.Context, actor model.Actor) error {
+	return service.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		return deleteSessions(tx, actor.UserID, gorm.Expr("id <> ?", actor.SessionID))
+	})
+}
+
+// deleteSessions deletes the sessions of userID that match conditions, and closes their sockets on commit.
+func deleteSessions(tx *gorm.DB, userID uuid.UUID, conditions ...any) error {
+	if err := tx.Where("user_id = ?", userID).Delete(&model.Session{}, conditions...).Error; err != nil {
+		return fmt.Errorf("delete sessions of user %s: %w", userID, err)
+	}
+	return event.PublishAccessChange(tx, event.UserRoom(userID))
 }
 
 // SetPushToken moves token to the actor's session from any other.

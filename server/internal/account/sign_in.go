@@ -6,6 +6,7 @@ import (
 
 	"gorm.io/gorm"
 
+	"pitkaki/server/internal/apperror"
 	"pitkaki/server/internal/model"
 )
 
@@ -26,8 +27,12 @@ func (service *Service) VerifySignInCode(ctx context.Context, typedContact, type
 	if err != nil {
 		return "", model.User{}, err
 	}
-	if err := service.consumeCode(ctx, codeScope{contact: contact, purpose: signInPurpose}, typedCode); err != nil {
+	isValid, err := service.consumeCode(ctx, codeScope{contact: contact, purpose: signInPurpose}, typedCode)
+	if err != nil {
 		return "", model.User{}, err
+	}
+	if !isValid {
+		return "", model.User{}, apperror.Unauthenticated("invalid_code", invalidCodeMessage).WithField("code")
 	}
 	var user model.User
 	var token string

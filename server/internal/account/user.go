@@ -4,6 +4,8 @@ import (
 	"context"
 	"fmt"
 
+	"gorm.io/gorm/clause"
+
 	"pitkaki/server/internal/apperror"
 	"pitkaki/server/internal/database"
 	"pitkaki/server/internal/model"
@@ -29,4 +31,23 @@ func (service *Service) RegisterUser(ctx context.Context, actor model.Actor, rol
 		return model.User{}, apperror.Conflict("already_registered", "This account is already set up with another role.")
 	}
 	return user, nil
+}
+
+// UpdateUser sets the name and, unless notifyNewRequests is nil, the new-requests preference.
+func (service *Service) UpdateUser(ctx context.Context, actor model.Actor, displayName string, notifyNewRequests *bool) (model.User, error) {
+	if err := actor.RequireRegistered(); err != nil {
+		return model.User{}, err
+	}
+	columns := map[string]any{"display_name": displayName}
+	if notifyNewRequests != nil {
+		columns["notify_new_requests"] = *notifyNewRequests
+	}
+	return service.updateUserColumns(ctx, actor, columns)
+}
+
+func (service *Service) updateUserColumns(ctx context.Context, actor model.Actor, columns map[string]any) (model.User, error) {
+	var user model.User
+	result := service.db.WithContext(ctx).Model(&user).Clauses(clause.Returning{}).
+		Where("id = ? AND deleted_at IS NULL", actor.UserID).Updates(columns)
+	return user, database.RequireAffectedRow(result, "account")
 }

@@ -10,6 +10,7 @@ import (
 	"net/smtp"
 	"net/textproto"
 	"net/url"
+	"strings"
 	"time"
 
 	"github.com/jordan-wright/email"
@@ -49,7 +50,12 @@ func (sender *SMTPSender) SendMail(ctx context.Context, recipient, subject, body
 	if err != nil {
 		return fmt.Errorf("compose mail: %w", err)
 	}
+	ctx, cancel := context.WithTimeout(ctx, sender.timeout)
+	defer cancel()
 	err = sender.sendContent(ctx, to.Address, content)
+	if err != nil && ctx.Err() != nil {
+		return fmt.Errorf("wait for SMTP server: %w", ctx.Err())
+	}
 	// A server's reply often quotes the recipient, which must stay out of the log.
 	if reply, ok := errors.AsType[*textproto.Error](err); ok {
 		return fmt.Errorf("SMTP server answered %d", reply.Code)
@@ -58,9 +64,8 @@ func (sender *SMTPSender) SendMail(ctx context.Context, recipient, subject, body
 }
 
 // sendContent uses net/smtp directly, because the email package's senders have no timeout.
+// The connection closes when ctx ends.
 func (sender *SMTPSender) sendContent(ctx context.Context, recipient string, content []byte) error {
-	ctx, cancel := context.WithTimeout(ctx, sender.timeout)
-	defer cancel()
 	connection, err := new(net.Dialer).DialContext(ctx, "tcp", sender.server.Host)
 	if err != nil {
 		return fmt.Errorf("connect to SMTP server: %w", err)
@@ -100,6 +105,11 @@ func (sender *SMTPSender) startSession(connection net.Conn) (*smtp.Client, error
 	client, err := smtp.NewClient(connection, sender.server.Hostname())
 	if err != nil {
 		return nil, fmt.Errorf("read SMTP greeting: %w", err)
+	}
+	// Some relays refuse the default name, "localhost".
+	_, fromDomain, _ := strings.Cut(sender.from.Address, "@")
+	if err := client.Hello(fromDomain); err != nil {
+		return nil, fmt.Errorf("send EHLO command: %w", err)
 	}
 	if hasStartTLS, _ := client.Extension("STARTTLS"); !isImplicitTLS && (hasStartTLS || !isLoopback) {
 		if err := client.StartTLS(sender.tlsConfig); err != nil {

@@ -22,3 +22,7 @@ func (h *handlers) VerifySignInCode(ctx context.Context, request openapi.VerifyS
 func (h *handlers) SignOut(ctx context.Context, _ openapi.SignOutRequestObject) (openapi.SignOutResponseObject, error) {
 	return openapi.SignOut204Response{}, h.Accounts.SignOut(ctx, getActor(ctx))
 }
+
+func (h *handlers) SignOutOtherDevices(ctx context.Context, _ openapi.SignOutOtherDevicesRequestObject) (openapi.SignOutOtherDevicesResponseObject, error) {
+	return openapi.SignOutOtherDevices204Response{}, h.Accounts.SignOutOtherDevices(ctx, getActor(ctx))
+}

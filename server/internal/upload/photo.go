@@ -17,6 +17,8 @@ const (
 	// MaxPhotoBytes is the size limit of an uploaded file.
 	MaxPhotoBytes = 10 << 20
 	maxPixelCount = 50_000_000
+	// The resampler's memory grows with the longest edge, which the pixel count alone does not bound.
+	maxEdgePixels = 30_000
 
 	fullEdgePixels      = 1600
 	thumbnailEdgePixels = 400
@@ -38,6 +40,9 @@ func checkPhoto(content []byte) error {
 	}
 	if header.Width*header.Height > maxPixelCount {
 		return apperror.InvalidField("file", "Choose a photo of up to 50 megapixels.")
+	}
+	if max(header.Width, header.Height) > maxEdgePixels {
+		return apperror.InvalidField("file", "Choose a photo of up to 30,000 pixels on each side.")
 	}
 	return nil
 }

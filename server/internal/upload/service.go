@@ -3,6 +3,7 @@ package upload
 
 import (
 	"context"
+	"errors"
 	"fmt"
 	"time"
 
@@ -62,15 +63,17 @@ func (service *Service) CreateUpload(ctx context.Context, actor model.Actor, con
 		return "", err
 	}
 	// The row comes first, so that the sweep finds the files of an interrupted upload.
+	db := service.db.WithContext(ctx)
 	upload := model.Upload{ID: uuid.New(), OwnerID: actor.UserID}
-	if err := service.db.WithContext(ctx).Create(&upload).Error; err != nil {
+	if err := db.Create(&upload).Error; err != nil {
 		return "", fmt.Errorf("insert upload: %w", err)
 	}
-	for size, file := range files {
-		options := &blob.WriterOptions{ContentType: "image/jpeg"}
-		if err := service.bucket.WriteAll(ctx, formatKey(upload.ID, size), file, options); err != nil {
-			return "", fmt.Errorf("write %s file of upload %s: %w", size, upload.ID, err)
-		}
+	if err := service.writeFiles(ctx, upload.ID, files); err != nil {
+		return "", err
+	}
+	// An account deletion that ran during this call may have swept the row before its files existed.
+	if err := database.LockUser(db, actor.UserID); err != nil {
+		return "", errors.Join(err, service.deleteFiles(ctx, upload.ID))
 	}
 	return urlPrefix + upload.ID.String(), nil
 }
@@ -81,11 +84,7 @@ func (service *Service) OpenUpload(ctx context.Context, actor model.Actor, id uu
 	if _, err := database.TakeRow[model.Upload](query, "photo"); err != nil {
 		return nil, err
 	}
-	reader, err := service.bucket.NewReader(ctx, formatKey(id, size), nil)
-	if err != nil {
-		return nil, fmt.Errorf("open %s file of upload %s: %w", size, id, err)
-	}
-	return reader, nil
+	return service.openFile(ctx, id, size)
 }
 
 func (service *Service) checkQuota(ctx context.Context, ownerID uuid.UUID) error {
@@ -111,5 +110,3 @@ func (service *Service) encodeWithinLimit(ctx context.Context, content []byte) (
 	defer service.decodeSlots.Release(1)
 	return encodePhoto(content)
 }
-
-func formatKey(id uuid.UUID, size Size) string { return fmt.Sprintf("%s-%s.jpg", id, size) }

@@ -19,3 +19,12 @@ func ToUser(user model.User) openapi.User {
 		CreatedAt:         user.CreatedAt,
 	}
 }
+
+// ToDriverProfile converts the caller's driver details.
+func ToDriverProfile(profile model.DriverProfile) openapi.DriverProfile {
+	return openapi.DriverProfile{
+		LicenceClass:    profile.LicenceClass,
+		LicenceValidity: profile.LicenceValidity,
+		ImportedAt:      profile.ImportedAt,
+	}
+}
