@@ -11,12 +11,17 @@ CREATE TABLE threads (
     workshop_read_sequence integer NOT NULL DEFAULT 0,
     motorist_unread_count integer NOT NULL DEFAULT 0 CHECK (motorist_unread_count >= 0),
     workshop_unread_count integer NOT NULL DEFAULT 0 CHECK (workshop_unread_count >= 0),
+    has_motorist_message boolean NOT NULL DEFAULT false,
+    -- The side that has not opened this thread, until its first message.
+    hidden_from_role text CHECK (hidden_from_role IN ('motorist', 'workshop')),
     CONSTRAINT threads_job_has_request CHECK ((kind = 'job') = (request_id IS NOT NULL))
 );
 CREATE UNIQUE INDEX threads_one_per_request ON threads (request_id, workshop_id) WHERE request_id IS NOT NULL;
 CREATE UNIQUE INDEX threads_one_general ON threads (motorist_id, workshop_id) WHERE kind = 'general';
 CREATE INDEX threads_motorist ON threads (motorist_id, kind, last_message_at DESC, id DESC);
 CREATE INDEX threads_workshop ON threads (workshop_id, kind, last_message_at DESC, id DESC);
+CREATE INDEX threads_workshop_any_kind ON threads (workshop_id, last_message_at DESC, id DESC);
+CREATE INDEX threads_workshop_unread ON threads (workshop_id) WHERE workshop_unread_count > 0;
 
 CREATE TABLE messages (
     id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
