@@ -2,7 +2,10 @@ package gateway
 
 import (
 	"context"
+	"errors"
 	"fmt"
+	"net"
+	"net/http"
 	"time"
 
 	"pitkaki/server/internal/notification"
@@ -22,5 +25,18 @@ func NewPushSender(url, token string, timeout time.Duration) (*PushSender, error
 
 // Send implements notification.PushSender.
 func (sender *PushSender) Send(ctx context.Context, push notification.Push) error {
-	return sender.endpoint.postJSON(ctx, push)
+	err := sender.endpoint.postJSON(ctx, push)
+	if statusError, ok := errors.AsType[*StatusError](err); ok {
+		switch statusError.StatusCode {
+		case http.StatusGone:
+			return fmt.Errorf("%w: %w", notification.ErrTokenRejected, err)
+		case http.StatusTooManyRequests, http.StatusServiceUnavailable:
+			return fmt.Errorf("%w: %w", notification.ErrNotDelivered, err)
+		}
+	}
+	// Only a failure to connect proves that the gateway never received the push.
+	if networkError, ok := errors.AsType[*net.OpError](err); ok && networkError.Op == "dial" {
+		return fmt.Errorf("%w: %w", notification.ErrNotDelivered, err)
+	}
+	return err
 }
