@@ -12,6 +12,7 @@ CREATE TABLE workshops (
     rating_avg numeric(2, 1) CHECK (rating_avg BETWEEN 1 AND 5),
     rating_count integer NOT NULL DEFAULT 0 CHECK (rating_count >= 0),
     approved boolean NOT NULL DEFAULT false,
+    -- Set while the staff have been told of the current approval.
     approval_notified_at timestamptz,
     new_requests_notified_at timestamptz,
     -- Set, with approved cleared, when the last user leaves.
@@ -19,9 +20,10 @@ CREATE TABLE workshops (
     created_at timestamptz NOT NULL DEFAULT now(),
     CONSTRAINT workshops_unlisted_is_unapproved CHECK (unlisted_at IS NULL OR NOT approved)
 );
+CREATE INDEX workshops_by_rating ON workshops (coalesce(rating_avg, 0) DESC, rating_count DESC, id DESC) WHERE approved;
 
 CREATE TABLE invitations (
-    code_hash bytea PRIMARY KEY,
+    code_hash text PRIMARY KEY,
     workshop_id uuid NOT NULL REFERENCES workshops,
     expires_at timestamptz NOT NULL
 );

@@ -3,6 +3,7 @@ package httpapi
 import (
 	"context"
 
+	"pitkaki/server/internal/database"
 	"pitkaki/server/internal/openapi"
 	"pitkaki/server/internal/wire"
 )
@@ -29,4 +30,30 @@ func (h *handlers) GetWorkshop(ctx context.Context, request openapi.GetWorkshopR
 		return nil, err
 	}
 	return openapi.GetWorkshop200JSONResponse(wire.ToWorkshopProfile(profile)), nil
+}
+
+func (h *handlers) ListWorkshops(ctx context.Context, request openapi.ListWorkshopsRequestObject) (openapi.ListWorkshopsResponseObject, error) {
+	page := database.PageRequest{Cursor: request.Params.Cursor, Limit: request.Params.Limit}
+	listings, err := h.Workshops.ListDirectory(ctx, getActor(ctx), wire.FromDirectoryParameters(request.Params), page)
+	if err != nil {
+		return nil, err
+	}
+	return openapi.ListWorkshops200JSONResponse(wire.ToWorkshopPage(listings)), nil
+}
+
+func (h *handlers) ListReviews(ctx context.Context, request openapi.ListReviewsRequestObject) (openapi.ListReviewsResponseObject, error) {
+	page := database.PageRequest{Cursor: request.Params.Cursor, Limit: request.Params.Limit}
+	reviews, err := h.Workshops.ListReviews(ctx, getActor(ctx), request.ID, page)
+	if err != nil {
+		return nil, err
+	}
+	return openapi.ListReviews200JSONResponse{Items: wire.ToList(reviews.Items, wire.ToReview), NextCursor: reviews.NextCursor}, nil
+}
+
+func (h *handlers) ReplyToReview(ctx context.Context, request openapi.ReplyToReviewRequestObject) (openapi.ReplyToReviewResponseObject, error) {
+	review, err := h.Workshops.ReplyToReview(ctx, getActor(ctx), request.ID, request.Body.Reply)
+	if err != nil {
+		return nil, err
+	}
+	return openapi.ReplyToReview200JSONResponse(wire.ToReview(review)), nil
 }

@@ -31,3 +31,17 @@ type OpeningHours struct {
 	OpensAt  string `json:"opensAt"`
 	ClosesAt string `json:"closesAt"`
 }
+
+// Invitation lets one user join a workshop. The code itself is not stored.
+type Invitation struct {
+	CodeHash   string `gorm:"primaryKey"`
+	WorkshopID uuid.UUID
+	ExpiresAt  time.Time
+}
+
+// Favourite is a workshop that a motorist saved.
+type Favourite struct {
+	UserID     uuid.UUID `gorm:"primaryKey"`
+	WorkshopID uuid.UUID `gorm:"primaryKey"`
+	CreatedAt  time.Time
+}

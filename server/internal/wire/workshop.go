@@ -1,13 +1,19 @@
 package wire
 
 import (
+	"pitkaki/server/internal/catalog"
+	"pitkaki/server/internal/database"
 	"pitkaki/server/internal/model"
 	"pitkaki/server/internal/openapi"
 	"pitkaki/server/internal/workshop"
 )
 
-// ToWorkshopListing converts a row of the directory or of the favourites.
-func ToWorkshopListing(listing workshop.Listing) openapi.Workshop {
+// ToWorkshopPage converts a page of the directory or of the favourites.
+func ToWorkshopPage(page database.Page[workshop.Listing]) openapi.WorkshopPage {
+	return openapi.WorkshopPage{Items: ToList(page.Items, toWorkshopListing), NextCursor: page.NextCursor}
+}
+
+func toWorkshopListing(listing workshop.Listing) openapi.Workshop {
 	return openapi.Workshop{
 		ID:           listing.ID,
 		Name:         listing.Name,
@@ -27,7 +33,7 @@ func ToWorkshopListing(listing workshop.Listing) openapi.Workshop {
 
 // ToWorkshopProfile converts a workshop's own page.
 func ToWorkshopProfile(profile workshop.Profile) openapi.Workshop {
-	result := ToWorkshopListing(profile.Listing)
+	result := toWorkshopListing(profile.Listing)
 	result.StarCounts = new(profile.StarCounts[:])
 	if record := profile.TrackRecord; record != nil {
 		result.TrackRecord = &openapi.TrackRecord{
@@ -55,4 +61,40 @@ func FromWorkshopInput(input openapi.WorkshopInput) workshop.Input {
 
 func fromOpeningHours(hours openapi.OpeningHours) model.OpeningHours {
 	return model.OpeningHours{Weekday: hours.Weekday, OpensAt: hours.OpensAt, ClosesAt: hours.ClosesAt}
+}
+
+// FromDirectoryParameters converts the directory's query parameters. The default order is by rating.
+func FromDirectoryParameters(parameters openapi.ListWorkshopsParams) workshop.DirectoryQuery {
+	return workshop.DirectoryQuery{
+		Search:       GetOrDefault(parameters.Search, ""),
+		ServiceID:    GetOrDefault(parameters.Service, ""),
+		IsByDistance: GetOrDefault(parameters.Sort, openapi.WorkshopSortRating) == openapi.WorkshopSortDistance,
+		Lat:          parameters.Lat,
+		Lng:          parameters.Lng,
+	}
+}
+
+// ToReview converts a review.
+func ToReview(review workshop.Review) openapi.Review {
+	return openapi.Review{
+		ID:           review.ID,
+		Stars:        review.Stars,
+		Comment:      review.Comment,
+		FirstName:    review.FirstName,
+		VehicleModel: review.VehicleModel,
+		CategoryName: catalog.GetCategoryName(review.Category),
+		CreatedAt:    review.CreatedAt,
+		Reply:        review.Reply,
+		RepliedAt:    review.RepliedAt,
+	}
+}
+
+// ToStaffMember converts a user for their colleagues, who do not see contacts.
+func ToStaffMember(user model.User) openapi.StaffMember {
+	return openapi.StaffMember{
+		ID:          user.ID,
+		DisplayName: user.DisplayName,
+		IsOwner:     user.IsWorkshopOwner,
+		JoinedAt:    GetOrDefault(user.WorkshopJoinedAt, user.CreatedAt),
+	}
 }

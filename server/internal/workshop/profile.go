@@ -2,6 +2,7 @@ package workshop
 
 import (
 	"context"
+	"time"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -14,6 +15,9 @@ import (
 type Listing struct {
 	model.Workshop
 	IsFavourite bool
+	// Haversine and FavouritedAt are sort keys, each read only by the list that it orders.
+	Haversine    float64
+	FavouritedAt time.Time
 }
 
 // Profile is a Listing with the figures that only its own page shows.

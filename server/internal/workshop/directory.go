@@ -1,0 +1,106 @@
+package workshop
+
+import (
+	"context"
+	"strings"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"pitkaki/server/internal/apperror"
+	"pitkaki/server/internal/catalog"
+	"pitkaki/server/internal/database"
+	"pitkaki/server/internal/model"
+)
+
+// DirectoryQuery selects and orders approved workshops.
+type DirectoryQuery struct {
+	// Search holds words that the name must all contain, in any case and order.
+	Search string
+	// ServiceID is "" for every service.
+	ServiceID string
+	// IsByDistance orders by distance from Lat and Lng instead of by rating.
+	IsByDistance bool
+	Lat, Lng     *float64
+}
+
+type ratingKey struct {
+	Average float64   `json:"a"`
+	Count   int32     `json:"c"`
+	ID      uuid.UUID `json:"id"`
+}
+
+type distanceKey struct {
+	Haversine float64   `json:"h"`
+	ID        uuid.UUID `json:"id"`
+}
+
+// haversineSQL grows with the great-circle distance. It takes a latitude, the same latitude and a longitude.
+const haversineSQL = `(sind((lat - ?) / 2) ^ 2 + cosd(?) * cosd(lat) * sind((lng - ?) / 2) ^ 2)`
+
+// ListDirectory returns a page of approved workshops.
+func (service *Service) ListDirectory(
+	ctx context.Context, actor model.Actor, filter DirectoryQuery, page database.PageRequest,
+) (database.Page[Listing], error) {
+	if err := actor.RequireRegistered(); err != nil {
+		return database.Page[Listing]{}, err
+	}
+	if err := filter.validate(); err != nil {
+		return database.Page[Listing]{}, err
+	}
+	query := service.db.WithContext(ctx).Table("workshops").Where("approved")
+	for word := range strings.FieldsSeq(filter.Search) {
+		// Unlike LIKE, strpos has no wildcard characters to escape.
+		query = query.Where("strpos(lower(name), lower(?)) > 0", word)
+	}
+	if filter.ServiceID != "" {
+		query = query.Where("? = ANY (services)", filter.ServiceID)
+	}
+	if filter.IsByDistance {
+		return findNearestFirst(query, actor, *filter.Lat, *filter.Lng, page)
+	}
+	return findBestRatedFirst(query, actor, page)
+}
+
+func (filter DirectoryQuery) validate() error {
+	if filter.ServiceID != "" && catalog.GetServiceName(filter.ServiceID) == "" {
+		return apperror.InvalidField("service", "Choose a service from the list.")
+	}
+	if filter.IsByDistance && (filter.Lat == nil || filter.Lng == nil) {
+		return apperror.InvalidField("sort", "Sorting by distance needs your location.")
+	}
+	return nil
+}
+
+// findBestRatedFirst counts an unrated workshop as 0, which sorts it last.
+func findBestRatedFirst(query *gorm.DB, actor model.Actor, page database.PageRequest) (database.Page[Listing], error) {
+	if page.Cursor != nil {
+		key, err := database.DecodeCursor[ratingKey](*page.Cursor)
+		if err != nil {
+			return database.Page[Listing]{}, err
+		}
+		query = query.Where("(coalesce(rating_avg, 0), rating_count, id) < (?, ?, ?)", key.Average, key.Count, key.ID)
+	}
+	query = query.Select(listingColumns, actor.UserID).Order("coalesce(rating_avg, 0) DESC, rating_count DESC, id DESC")
+	return database.FindPage(query, page, func(row Listing) ratingKey {
+		key := ratingKey{Count: int32(row.RatingCount), ID: row.ID}
+		if row.RatingAvg != nil {
+			key.Average = *row.RatingAvg
+		}
+		return key
+	})
+}
+
+func findNearestFirst(query *gorm.DB, actor model.Actor, lat, lng float64, page database.PageRequest) (database.Page[Listing], error) {
+	if page.Cursor != nil {
+		key, err := database.DecodeCursor[distanceKey](*page.Cursor)
+		if err != nil {
+			return database.Page[Listing]{}, err
+		}
+		query = query.Where("("+haversineSQL+", id) > (?, ?)", lat, lat, lng, key.Haversine, key.ID)
+	}
+	query = query.Select(listingColumns+", "+haversineSQL+" AS haversine", actor.UserID, lat, lat, lng).Order("haversine, id")
+	return database.FindPage(query, page, func(row Listing) distanceKey {
+		return distanceKey{Haversine: row.Haversine, ID: row.ID}
+	})
+}

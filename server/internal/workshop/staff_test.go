@@ -1,0 +1,123 @@
+package workshop_test
+
+import (
+	"net/http"
+	"sync"
+	"testing"
+
+	"github.com/google/uuid"
+	"github.com/stretchr/testify/assert"
+
+	"pitkaki/server/internal/openapi"
+	"pitkaki/server/internal/testserver"
+)
+
+func createColleague(t *testing.T, server *testserver.Server, owner *testserver.Client) *testserver.Client {
+	t.Helper()
+	colleague := createUserWithoutWorkshop(t, server)
+	joinWorkshop(t, colleague, createInvitationCode(t, owner)).RequireStatus(t, http.StatusOK)
+	return colleague
+}
+
+func removeStaffMember(t *testing.T, caller, member *testserver.Client) testserver.Response {
+	t.Helper()
+	return caller.Delete(t, "/me/workshop/staff/"+member.User.ID.String())
+}
+
+func leaveWorkshop(t *testing.T, member *testserver.Client) {
+	t.Helper()
+	removeStaffMember(t, member, member).RequireStatus(t, http.StatusNoContent)
+}
+
+func TestStaffListHasOwnerThenColleaguesInJoiningOrder(t *testing.T) {
+	server := testserver.Start(t)
+	server.CreateWorkshop(t)
+	owner := server.CreateWorkshop(t)
+	firstColleague, secondColleague := createColleague(t, server, owner), createColleague(t, server, owner)
+
+	page := testserver.Decode[openapi.StaffMemberPage](t, secondColleague.Get(t, "/me/workshop/staff"))
+
+	var actualIDs []uuid.UUID
+	for _, member := range page.Items {
+		actualIDs = append(actualIDs, member.ID)
+	}
+	assert.Equal(t, []uuid.UUID{owner.User.ID, firstColleague.User.ID, secondColleague.User.ID}, actualIDs)
+}
+
+func TestColleagueEditsTheSharedProfile(t *testing.T) {
+	server := testserver.Start(t)
+	owner := server.CreateWorkshop(t)
+
+	saveProfile(t, createColleague(t, server, owner), fields{"name": "Renamed"})
+
+	assert.Equal(t, "Renamed", getProfile(t, owner, owner.WorkshopID()).Name)
+}
+
+func TestRemovalEndsAccessAtOnce(t *testing.T) {
+	server := testserver.Start(t)
+	owner := server.CreateWorkshop(t)
+	colleague := createColleague(t, server, owner)
+
+	removeStaffMember(t, owner, colleague).RequireStatus(t, http.StatusNoContent)
+
+	assert.Equal(t, "workshop_required", colleague.Get(t, "/me/workshop/staff").RequireError(t, http.StatusForbidden).Code)
+}
+
+func TestColleagueCannotRemoveOwner(t *testing.T) {
+	server := testserver.Start(t)
+	owner := server.CreateWorkshop(t)
+
+	removeStaffMember(t, createColleague(t, server, owner), owner).RequireStatus(t, http.StatusForbidden)
+}
+
+func TestOwnerCannotRemoveStaffOfAnotherWorkshop(t *testing.T) {
+	server := testserver.Start(t)
+
+	removeStaffMember(t, server.CreateWorkshop(t), server.CreateWorkshop(t)).RequireStatus(t, http.StatusNotFound)
+}
+
+func TestOwnershipPassesToLongestServingColleague(t *testing.T) {
+	server := testserver.Start(t)
+	owner := server.CreateWorkshop(t)
+	firstColleague := createColleague(t, server, owner)
+	createColleague(t, server, owner)
+
+	leaveWorkshop(t, owner)
+
+	assert.True(t, getUser(t, firstColleague).IsWorkshopOwner)
+}
+
+func TestOwnerLeavingRevokesUnusedCodes(t *testing.T) {
+	server := testserver.Start(t)
+	owner := server.CreateWorkshop(t)
+	createColleague(t, server, owner)
+	code := createInvitationCode(t, owner)
+
+	leaveWorkshop(t, owner)
+
+	assert.Equal(t, invalidCodeMessage, joinWorkshop(t, owner, code).RequireFieldErrors(t)["code"])
+}
+
+func TestLastUserLeavingUnlistsWorkshopAndClearsPhone(t *testing.T) {
+	server := testserver.Start(t)
+	owner := server.CreateWorkshop(t, fields{"phone": "91234567"})
+
+	leaveWorkshop(t, owner)
+
+	assert.Equal(t, 1, server.CountRows(t, "workshops", "unlisted_at IS NOT NULL AND NOT approved AND phone IS NULL"))
+}
+
+func TestConcurrentDeparturesLeaveOneOwner(t *testing.T) {
+	server := testserver.Start(t)
+	owner := server.CreateWorkshop(t)
+	departingMembers := []*testserver.Client{owner, createColleague(t, server, owner), createColleague(t, server, owner)}
+	remainingColleague := createColleague(t, server, owner)
+
+	var calls sync.WaitGroup
+	for _, member := range departingMembers {
+		calls.Go(func() { leaveWorkshop(t, member) })
+	}
+	calls.Wait()
+
+	assert.True(t, getUser(t, remainingColleague).IsWorkshopOwner)
+}
