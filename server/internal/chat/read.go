@@ -10,6 +10,7 @@ import (
 	"pitkaki/server/internal/database"
 	"pitkaki/server/internal/event"
 	"pitkaki/server/internal/model"
+	"pitkaki/server/internal/notification"
 )
 
 // MarkRead marks the other side's messages up to sequence as read by the actor's side. A nil sequence covers them all.
@@ -41,12 +42,12 @@ func (service *Service) MarkRead(ctx context.Context, actor model.Actor, threadI
 		if len(readMessages) == 0 {
 			return nil
 		}
-		return service.recordRead(tx, actor, thread, readMessages[0], unreadCount-len(readMessages))
+		return recordRead(tx, actor, thread, readMessages[0], unreadCount-len(readMessages))
 	})
 }
 
 // recordRead moves the actor's side to lastRead, with unreadCount messages left, and tells both sides.
-func (service *Service) recordRead(tx *gorm.DB, actor model.Actor, thread model.Thread, lastRead model.Message, unreadCount int) error {
+func recordRead(tx *gorm.DB, actor model.Actor, thread model.Thread, lastRead model.Message, unreadCount int) error {
 	columns := columnsByRole[actor.Role]
 	err := tx.Model(&model.Thread{}).Where("id = ?", thread.ID).
 		Updates(map[string]any{columns.readSequence: lastRead.Sequence, columns.unreadCount: max(unreadCount, 0)}).Error
@@ -54,12 +55,8 @@ func (service *Service) recordRead(tx *gorm.DB, actor model.Actor, thread model.
 		return fmt.Errorf("update read state of thread %s: %w", thread.ID, err)
 	}
 	if unreadCount <= 0 {
-		err := tx.Model(&model.Notification{}).
-			Where("subject_type = 'thread' AND subject_id = ? AND read_at IS NULL", thread.ID).
-			Where("(user_id = ? OR workshop_id = ?)", actor.UserID, actor.WorkshopID).
-			Update("read_at", service.clock.Now()).Error
-		if err != nil {
-			return fmt.Errorf("mark notifications of thread %s read: %w", thread.ID, err)
+		if err := notification.MarkSubjectRead(tx, actor, thread.ID); err != nil {
+			return err
 		}
 	}
 	return event.Publish(tx, event.Event{Name: event.MessageRead, ID: lastRead.ID, Rooms: listRooms(thread)})

@@ -5,7 +5,6 @@ import (
 	"slices"
 
 	"github.com/zishang520/socket.io/servers/socket/v3"
-	"github.com/zishang520/socket.io/v3/pkg/types"
 
 	"pitkaki/server/internal/apperror"
 	"pitkaki/server/internal/catalog"
@@ -55,26 +54,34 @@ func (hub *Hub) joinRooms(ctx context.Context, client *socket.Socket) error {
 		}
 	}
 	client.Join(allowedRooms...)
+	client.SetData(actor)
 	return nil
 }
 
-func (hub *Hub) refreshAccess(ctx context.Context, rooms []socket.Room) {
-	ctx, cancel := context.WithTimeout(ctx, handlerTimeout)
+// acceptSocket starts serving a connected client.
+func (hub *Hub) acceptSocket(client *socket.Socket) {
+	client.OnAny(func(arguments ...any) { hub.handleEvent(client, arguments) })
+
+	// An access change that committed during the handshake did not find this socket in its room.
+	ctx, cancel := context.WithTimeout(context.Background(), handlerTimeout)
 	defer cancel()
-	namespace := hub.server.Sockets()
-	for _, id := range namespace.Adapter().Sockets(types.NewSet(rooms...)).Keys() {
-		client, ok := namespace.Sockets().Load(id)
-		if !ok {
-			continue
-		}
-		switch err := hub.joinRooms(ctx, client); {
-		case err == nil:
-			_ = client.Emit(string(event.AccessChanged))
-		case wire.ClassifyError(err).Kind == apperror.KindUnauthenticated:
-			client.Disconnect(true)
-		default:
-			// Access is unknown, so the client must reconnect and be checked then.
-			client.Conn().Close(false)
-		}
+	if actor, err := hub.authenticate(ctx, client); err != nil || actor != client.Data() {
+		hub.refreshAccess(ctx, client)
 	}
+}
+
+func (hub *Hub) refreshAccess(ctx context.Context, client *socket.Socket) {
+	switch err := hub.joinRooms(ctx, client); {
+	case err == nil:
+		_ = client.Emit(string(event.AccessChanged))
+	case isSignedOut(err):
+		client.Disconnect(true)
+	default:
+		// Access is unknown, so the client must reconnect and be checked then.
+		client.Conn().Close(false)
+	}
+}
+
+func isSignedOut(err error) bool {
+	return err != nil && wire.ClassifyError(err).Kind == apperror.KindUnauthenticated
 }

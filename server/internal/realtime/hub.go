@@ -7,6 +7,7 @@ import (
 	"net/http"
 	"time"
 
+	"github.com/zishang520/socket.io/servers/engine/v3"
 	"github.com/zishang520/socket.io/servers/engine/v3/transports"
 	"github.com/zishang520/socket.io/servers/socket/v3"
 	"github.com/zishang520/socket.io/v3/pkg/types"
@@ -18,10 +19,7 @@ import (
 	"pitkaki/server/internal/workshop"
 )
 
-const (
-	maxEventBytes  = 32 << 10
-	handlerTimeout = 10 * time.Second
-)
+const handlerTimeout = 10 * time.Second
 
 // Services holds the domain services that the hub calls.
 type Services struct {
@@ -34,8 +32,9 @@ type Services struct {
 // Hub holds this instance's sockets.
 type Hub struct {
 	Services
-	server *socket.Server
-	logger *slog.Logger
+	server  *socket.Server
+	handler http.Handler
+	logger  *slog.Logger
 }
 
 // NewHub returns a Hub with no sockets.
@@ -49,32 +48,36 @@ func NewHub(services Services, logger *slog.Logger) *Hub {
 
 	hub := &Hub{Services: services, server: socket.NewServer(nil, options), logger: logger}
 	hub.server.Use(hub.authenticateSocket)
+	_ = hub.server.On("connection", func(arguments ...any) { hub.acceptSocket(arguments[0].(*socket.Socket)) })
+	// ServeHandler creates the engine.
+	hub.handler = hub.server.ServeHandler(nil)
+	_ = hub.server.Engine().On("connection", func(arguments ...any) { limitConnection(arguments[0].(engine.Socket)) })
 	return hub
 }
 
 // GetHandler returns the handler of /socket.io/.
-func (hub *Hub) GetHandler() http.Handler { return hub.server.ServeHandler(nil) }
+func (hub *Hub) GetHandler() http.Handler { return hub.handler }
 
 // Close closes every socket's transport, after which clients reconnect by themselves.
 func (hub *Hub) Close() { hub.server.Close(nil) }
-
-// ForwardEvent emits a committed change to this instance's sockets in its rooms.
-func (hub *Hub) ForwardEvent(ctx context.Context, change event.Event) {
-	rooms := toSocketRooms(change.Rooms)
-	if change.Name == event.AccessChanged {
-		hub.refreshAccess(ctx, rooms)
-		return
-	}
-	if err := hub.server.To(rooms...).Emit(string(change.Name), map[string]any{"id": change.ID}); err != nil {
-		hub.logger.ErrorContext(ctx, "emit failed", "event", change.Name, "error", err)
-	}
-}
 
 // ReconnectClients makes every client reconnect, which checks its access again and makes it catch up.
 func (hub *Hub) ReconnectClients(context.Context) {
 	for _, client := range hub.server.Sockets().Sockets().Values() {
 		client.Conn().Close(false)
 	}
+}
+
+// listSockets returns this instance's sockets in rooms.
+func (hub *Hub) listSockets(rooms []socket.Room) []*socket.Socket {
+	namespace := hub.server.Sockets()
+	var clients []*socket.Socket
+	for _, id := range namespace.Adapter().Sockets(types.NewSet(rooms...)).Keys() {
+		if client, ok := namespace.Sockets().Load(id); ok {
+			clients = append(clients, client)
+		}
+	}
+	return clients
 }
 
 func toSocketRooms(rooms []event.Room) []socket.Room {

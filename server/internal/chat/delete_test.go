@@ -1,0 +1,52 @@
+package chat_test
+
+import (
+	"net/http"
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+)
+
+func TestDeletedAccountsMessagesLeaveTheOtherSidesCountAndPreview(t *testing.T) {
+	chat := createGeneralThread(t)
+	chat.motorist.SendMessage(t, chat.threadID, "Hello")
+	reply := chat.workshop.SendMessage(t, chat.threadID, "Hi")
+	chat.motorist.SendMessage(t, chat.threadID, "My number is 9123 4567")
+
+	chat.motorist.Delete(t, "/me").RequireStatus(t, http.StatusNoContent)
+
+	thread := chat.workshop.GetThread(t, chat.threadID)
+	assert.Equal(t, "Deleted account", thread.OtherPartyName)
+	assert.Equal(t, 0, thread.UnreadCount)
+	assert.Equal(t, reply.ID, thread.LastMessage.ID)
+	assert.True(t, reply.SentAt.Equal(thread.LastMessageAt))
+	assert.Equal(t, []int{2}, listSequences(chat.workshop.listMessages(t, chat.threadID, "")))
+}
+
+func TestDeletedStaffMembersColleaguesKeepTheirMessages(t *testing.T) {
+	chat := createGeneralThread(t)
+	colleague := chat.addColleague(t)
+	chat.workshop.SendMessage(t, chat.threadID, "From the owner")
+	colleague.SendMessage(t, chat.threadID, "From the colleague")
+
+	colleague.Delete(t, "/me").RequireStatus(t, http.StatusNoContent)
+
+	assert.Equal(t, 1, chat.motorist.GetThread(t, chat.threadID).UnreadCount)
+	assert.Equal(t, 3, chat.motorist.SendMessage(t, chat.threadID, "Thanks").Sequence)
+}
+
+func TestMessageToADeletedMotoristIsRefused(t *testing.T) {
+	chat := createGeneralThread(t)
+
+	chat.motorist.Delete(t, "/me").RequireStatus(t, http.StatusNoContent)
+
+	requireRefusal(t, chat.workshop.EmitMessage(t, chat.threadID, "Hello?"), "recipient_deleted")
+}
+
+func TestMessageToAWorkshopWhoseLastUserLeftIsRefused(t *testing.T) {
+	chat := createGeneralThread(t)
+
+	chat.workshop.Delete(t, "/me").RequireStatus(t, http.StatusNoContent)
+
+	requireRefusal(t, chat.motorist.EmitMessage(t, chat.threadID, "Hello?"), "recipient_deleted")
+}
