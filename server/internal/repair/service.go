@@ -1,10 +1,14 @@
 // Package repair owns requests, quotes, jobs and ratings, which one transaction changes together.
+//
+// Transactions lock rows in this order: user, vehicle, request, job, workshop. A request's lock
+// covers its quotes, and a job's lock covers its change orders and rating.
 package repair
 
 import (
 	"gorm.io/gorm"
 
 	"pitkaki/server/internal/calendar"
+	"pitkaki/server/internal/model"
 )
 
 // Service runs the marketplace.
@@ -16,4 +20,12 @@ type Service struct {
 // NewService returns a Service.
 func NewService(db *gorm.DB, clock calendar.Clock) *Service {
 	return &Service{db: db, clock: clock}
+}
+
+// requireParty refuses a user who is neither a motorist nor on a workshop's staff.
+func requireParty(actor model.Actor) error {
+	if err := actor.RequireRegistered(); err != nil || actor.Role == model.RoleMotorist {
+		return err
+	}
+	return actor.RequireWorkshop()
 }

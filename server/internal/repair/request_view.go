@@ -1,0 +1,163 @@
+package repair
+
+import (
+	"context"
+	"fmt"
+	"time"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"pitkaki/server/internal/calendar"
+	"pitkaki/server/internal/catalog"
+	"pitkaki/server/internal/database"
+	"pitkaki/server/internal/model"
+)
+
+// RequestGroup selects one section of a motorist's requests. The empty value selects all.
+type RequestGroup string
+
+// The values of RequestGroup.
+const (
+	RequestGroupOpen   RequestGroup = "open"
+	RequestGroupActive RequestGroup = "active"
+	RequestGroupClosed RequestGroup = "closed"
+)
+
+// RequestView is a request as one viewer may see it.
+type RequestView struct {
+	model.Request
+	QuoteCount       *int
+	LowestPriceCents *int
+	MotoristName     *string
+	HasThread        bool
+	// Job is the zero value unless the viewer is a party to it.
+	Job      JobReference `gorm:"embedded;embeddedPrefix:job_"`
+	OwnQuote *QuoteView   `gorm:"-"`
+}
+
+// JobReference summarizes the job of an accepted request.
+type JobReference struct {
+	ID               uuid.UUID
+	Status           model.JobStatus
+	WorkshopName     string
+	AgreedTotalCents int
+}
+
+// GetRequest returns the actor's own request or, to a workshop, one that is open or that it has quoted.
+func (service *Service) GetRequest(ctx context.Context, actor model.Actor, id uuid.UUID) (RequestView, error) {
+	if err := requireParty(actor); err != nil {
+		return RequestView{}, err
+	}
+	db, now := service.db.WithContext(ctx), service.clock.Now()
+	condition, arguments := buildRequestAccessCondition(actor, now)
+	query := selectRequestViews(db, actor, now).Where("requests.id = ?", id).Where(condition, arguments...)
+	view, err := database.TakeRow[RequestView](query, "request")
+	if err != nil {
+		return RequestView{}, err
+	}
+	views := []RequestView{view}
+	err = completeRequestViews(db, actor, now, views)
+	return views[0], err
+}
+
+// ListRequests returns the actor's requests in group, newest first.
+func (service *Service) ListRequests(
+	ctx context.Context, actor model.Actor, group RequestGroup, pageRequest database.PageRequest,
+) (database.Page[RequestView], error) {
+	if err := actor.RequireMotorist(); err != nil {
+		return database.Page[RequestView]{}, err
+	}
+	now := service.clock.Now()
+	return service.findRequestPage(ctx, actor, now, pageRequest, func(query *gorm.DB) *gorm.DB {
+		query = query.Where("requests.motorist_id = ?", actor.UserID)
+		switch group {
+		case RequestGroupOpen:
+			return query.Where(openRequestCondition, now)
+		case RequestGroupActive:
+			return query.Where(activeJobCondition)
+		case RequestGroupClosed:
+			return query.Where("NOT "+openRequestCondition, now).Where("(" + activeJobCondition + ") IS NOT TRUE")
+		default:
+			return query
+		}
+	})
+}
+
+// ListOpenRequests returns the requests that await a quote from the actor's workshop, newest first.
+func (service *Service) ListOpenRequests(
+	ctx context.Context, actor model.Actor, pageRequest database.PageRequest,
+) (database.Page[RequestView], error) {
+	if err := actor.RequireWorkshop(); err != nil {
+		return database.Page[RequestView]{}, err
+	}
+	now := service.clock.Now()
+	return service.findRequestPage(ctx, actor, now, pageRequest, whereAwaitingQuote(actor, now))
+}
+
+// whereAwaitingQuote keeps the open requests in the workshop's areas for which it holds no valid pending quote.
+func whereAwaitingQuote(actor model.Actor, now time.Time) func(*gorm.DB) *gorm.DB {
+	return func(query *gorm.DB) *gorm.DB {
+		return query.Where(openRequestCondition, now).
+			Where("requests.area = ANY(CAST((SELECT array_append(areas, ?) FROM workshops WHERE id = ?) AS text[]))",
+				catalog.AnywhereID, actor.WorkshopID).
+			Where(`NOT EXISTS (SELECT FROM quotes WHERE quotes.request_id = requests.id
+				AND quotes.workshop_id = ? AND quotes.status = 'pending' AND quotes.valid_until >= ?)`,
+				actor.WorkshopID, calendar.ToDate(now))
+	}
+}
+
+func (service *Service) findRequestPage(
+	ctx context.Context, actor model.Actor, now time.Time, pageRequest database.PageRequest, filter func(*gorm.DB) *gorm.DB,
+) (database.Page[RequestView], error) {
+	db := service.db.WithContext(ctx)
+	page, err := database.FindNewestFirst(filter(selectRequestViews(db, actor, now)), pageRequest, "requests.created_at", "requests.id",
+		func(view RequestView) database.TimeKey { return database.TimeKey{Time: view.CreatedAt, ID: view.ID} })
+	if err != nil {
+		return page, err
+	}
+	return page, completeRequestViews(db, actor, now, page.Items)
+}
+
+func selectRequestViews(db *gorm.DB, actor model.Actor, now time.Time) *gorm.DB {
+	return db.Table("requests").
+		Select(`requests.*, offers.quote_count, offers.lowest_price_cents,
+			(SELECT NULLIF(display_name, '') FROM users WHERE id = requests.motorist_id) AS motorist_name,
+			(SELECT true FROM threads WHERE request_id = requests.id AND workshop_id = ?) AS has_thread,
+			jobs.id AS job_id, jobs.status AS job_status, jobs.agreed_total_cents AS job_agreed_total_cents,
+			(SELECT name FROM workshops WHERE id = jobs.workshop_id) AS job_workshop_name`, actor.WorkshopID).
+		Joins("LEFT JOIN jobs ON jobs.request_id = requests.id AND (jobs.motorist_id = ? OR jobs.workshop_id = ?)",
+			actor.UserID, actor.WorkshopID).
+		Joins(`CROSS JOIN LATERAL (
+			SELECT count(*) AS quote_count, min(price_cents) AS lowest_price_cents FROM quotes
+			WHERE quotes.request_id = requests.id AND quotes.status <> 'withdrawn' AND (
+				NOT `+openRequestCondition+`
+				OR (quotes.valid_until >= ? AND (SELECT approved FROM workshops WHERE id = quotes.workshop_id))
+			)
+		) AS offers`, now, calendar.ToDate(now))
+}
+
+// completeRequestViews applies expiry to views and, for a workshop, redacts them and adds its latest quotes.
+func completeRequestViews(db *gorm.DB, actor model.Actor, now time.Time, views []RequestView) error {
+	viewsByID := make(map[uuid.UUID]*RequestView, len(views))
+	requestIDs := make([]uuid.UUID, len(views))
+	for index := range views {
+		view := &views[index]
+		view.Status = view.StatusAt(now)
+		view.redact(actor, now)
+		viewsByID[view.ID], requestIDs[index] = view, view.ID
+	}
+	if actor.Role == model.RoleMotorist {
+		return nil
+	}
+	var quotes []QuoteView
+	err := selectOwnQuoteViews(db, actor).Where("quotes.request_id IN ?", requestIDs).Order("quotes.created_at").Find(&quotes).Error
+	if err != nil {
+		return fmt.Errorf("load quotes of workshop %s: %w", actor.WorkshopID, err)
+	}
+	for _, quote := range quotes {
+		quote.complete(actor, now)
+		viewsByID[quote.RequestID].OwnQuote = &quote
+	}
+	return nil
+}
