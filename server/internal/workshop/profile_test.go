@@ -161,3 +161,13 @@ func TestUnapprovedWorkshopIsHiddenFromMotorists(t *testing.T) {
 
 	response.RequireStatus(t, http.StatusNotFound)
 }
+
+func TestMotoristStillSeesBookedWorkshopThatLostApproval(t *testing.T) {
+	server := testserver.Start(t)
+	motorist, owner := server.CreateMotorist(t), server.CreateWorkshop(t)
+	testserver.CreateJob(t, motorist, owner)
+
+	server.ExecSQL(t, "UPDATE workshops SET approved = false")
+
+	assert.False(t, getProfile(t, motorist, owner.WorkshopID()).Approved)
+}

@@ -121,3 +121,24 @@ func TestConcurrentDeparturesLeaveOneOwner(t *testing.T) {
 
 	assert.True(t, getUser(t, remainingColleague).IsWorkshopOwner)
 }
+
+func TestLastUserLeavingCancelsBookedJobs(t *testing.T) {
+	server := testserver.Start(t)
+	owner := server.CreateWorkshop(t)
+	testserver.CreateJob(t, server.CreateMotorist(t), owner)
+
+	leaveWorkshop(t, owner)
+
+	assert.Equal(t, 1, server.CountRows(t, "jobs", "status = 'cancelled'"))
+}
+
+func TestJobsStayWithWorkshopWhenOwnerLeaves(t *testing.T) {
+	server := testserver.Start(t)
+	owner := server.CreateWorkshop(t)
+	colleague := createColleague(t, server, owner)
+	job := testserver.CreateJob(t, server.CreateMotorist(t), owner)
+
+	leaveWorkshop(t, owner)
+
+	assert.Equal(t, openapi.JobStatusInProgress, colleague.MoveJob(t, job.ID, openapi.JobStatusInProgress).Status)
+}
