@@ -12,6 +12,7 @@ import (
 	"pitkaki/server/internal/database"
 	"pitkaki/server/internal/event"
 	"pitkaki/server/internal/model"
+	"pitkaki/server/internal/repair"
 )
 
 // ListStaff returns the users of the actor's workshop: the owner, then the longest-serving first.
@@ -90,6 +91,9 @@ func endMembership(tx *gorm.DB, workshopID, userID uuid.UUID) error {
 
 // unlistWorkshop keeps the row, which past jobs and ratings reference. The phone may be a personal number.
 func unlistWorkshop(tx *gorm.DB, now time.Time, actor model.Actor) error {
+	if err := repair.CloseWorkshopActivity(tx, now, actor); err != nil {
+		return err
+	}
 	err := tx.Model(&model.Workshop{}).Where("id = ?", actor.WorkshopID).
 		Updates(map[string]any{"approved": false, "unlisted_at": now, "phone": nil}).Error
 	if err != nil {
