@@ -68,3 +68,7 @@ func (h *handlers) UpdateDriverProfile(ctx context.Context, request openapi.Upda
 func (h *handlers) DeleteDriverProfile(ctx context.Context, _ openapi.DeleteDriverProfileRequestObject) (openapi.DeleteDriverProfileResponseObject, error) {
 	return openapi.DeleteDriverProfile204Response{}, h.Accounts.DeleteDriverProfile(ctx, getActor(ctx))
 }
+
+func (h *handlers) DeleteAccount(ctx context.Context, _ openapi.DeleteAccountRequestObject) (openapi.DeleteAccountResponseObject, error) {
+	return openapi.DeleteAccount204Response{}, h.Accounts.DeleteAccount(ctx, getActor(ctx))
+}

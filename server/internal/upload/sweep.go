@@ -20,10 +20,14 @@ const (
 // DiscardOwnedUploads detaches the uploads of ownerID and backdates them, so that the next
 // DeleteUnattachedUploads removes them even if the process stops after tx commits.
 func DiscardOwnedUploads(tx *gorm.DB, ownerID uuid.UUID) error {
+	// A change order outlives its author, so its link to the photo is cleared too.
 	err := tx.Exec(`WITH discarded AS (
 			UPDATE uploads SET is_attached = false, created_at = 'epoch' WHERE owner_id = ? RETURNING id
+		), detached AS (
+			DELETE FROM attachments WHERE upload_id IN (SELECT id FROM discarded) RETURNING upload_id, job_id
 		)
-		DELETE FROM attachments WHERE upload_id IN (SELECT id FROM discarded)`, ownerID).Error
+		UPDATE change_orders SET photo_url = NULL FROM detached
+		WHERE change_orders.job_id = detached.job_id AND photo_url = ? || CAST(upload_id AS text)`, ownerID, urlPrefix).Error
 	if err != nil {
 		return fmt.Errorf("discard uploads of user %s: %w", ownerID, err)
 	}
