@@ -17,6 +17,7 @@ import (
 	"github.com/gin-gonic/gin"
 	"gocloud.dev/blob"
 	_ "gocloud.dev/blob/fileblob" // Registers file:// buckets.
+	_ "gocloud.dev/blob/memblob"  // Registers mem:// buckets.
 
 	"pitkaki/server/dev/fake"
 	"pitkaki/server/internal/app"

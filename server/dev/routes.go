@@ -43,6 +43,10 @@ func mountDevRoutes(instance *app.App, fakes standIns) {
 		c.Status(http.StatusNoContent)
 	})
 
+	routes.POST("/reminders/run", func(c *gin.Context) {
+		writeResult(c, instance.Reminders.SendReminders(c.Request.Context()))
+	})
+
 	routes.POST("/workshops/:id/approve", func(c *gin.Context) {
 		writeResult(c, instance.DB.Exec("UPDATE workshops SET approved = true WHERE id = ?", c.Param("id")).Error)
 	})

@@ -11,11 +11,13 @@ import (
 	"syscall"
 
 	"github.com/gin-gonic/gin"
+	"gorm.io/gorm"
 
 	"pitkaki/server/internal/app"
 	"pitkaki/server/internal/calendar"
 	"pitkaki/server/internal/config"
 	"pitkaki/server/internal/database"
+	"pitkaki/server/internal/reminder"
 )
 
 func main() {
@@ -37,7 +39,9 @@ func run(ctx context.Context, arguments []string) error {
 	case "serve":
 		return serve(ctx)
 	case "migrate":
-		return migrate(ctx)
+		return runWithDatabase(ctx, func(context.Context, *gorm.DB) error { return nil })
+	case "send-reminders":
+		return runWithDatabase(ctx, sendReminders)
 	default:
 		return fmt.Errorf("unknown command %q; use serve, migrate or send-reminders", command)
 	}
@@ -72,14 +76,21 @@ func serve(ctx context.Context) error {
 	return instance.Serve(ctx, listener)
 }
 
-func migrate(ctx context.Context) error {
+// runWithDatabase migrates the database, then runs task on it.
+func runWithDatabase(ctx context.Context, task func(context.Context, *gorm.DB) error) error {
 	settings, err := config.LoadDatabase()
 	if err != nil {
 		return err
 	}
-	pool, _, err := database.Open(ctx, settings, calendar.SystemClock{})
+	pool, db, err := database.Open(ctx, settings, calendar.SystemClock{})
 	if err != nil {
 		return err
 	}
-	return pool.Close()
+	defer pool.Close()
+	return task(ctx, db)
+}
+
+// sendReminders queues today's reminders, whatever the hour. The running servers send their pushes.
+func sendReminders(ctx context.Context, db *gorm.DB) error {
+	return reminder.NewService(db, calendar.SystemClock{}).SendReminders(ctx)
 }

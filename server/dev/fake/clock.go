@@ -17,7 +17,9 @@ func (clock *Clock) Now() time.Time {
 }
 
 // Set makes the clock run on from now.
-func (clock *Clock) Set(now time.Time) { clock.offset.Store(int64(time.Until(now))) }
+func (clock *Clock) Set(now time.Time) {
+	clock.offset.Store(int64(now.Sub(calendar.SystemClock{}.Now())))
+}
 
 // Advance moves the clock forward by duration.
 func (clock *Clock) Advance(duration time.Duration) { clock.offset.Add(int64(duration)) }

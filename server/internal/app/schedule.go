@@ -9,6 +9,7 @@ import (
 	"github.com/robfig/cron/v3"
 
 	"pitkaki/server/internal/calendar"
+	"pitkaki/server/internal/reminder"
 )
 
 // scheduledTask is safe to run at any time, twice, and on several instances at once.
@@ -22,6 +23,13 @@ type scheduledTask struct {
 func (app *App) listScheduledTasks() []scheduledTask {
 	return []scheduledTask{
 		{"delete unattached uploads", "@every 10m", app.Uploads.DeleteUnattachedUploads},
+		{"delete expired codes and sessions", "@every 1h", app.Accounts.DeleteExpiredRows},
+		{"delete old notifications", "@every 1h", app.Notifications.DeleteOldNotifications},
+		{"announce approval changes", "@every 10s", app.Workshops.AnnounceApprovalChanges},
+		{"expire requests", "@every 1m", app.Repairs.ExpireRequests},
+		{"notify workshops of new requests", "@every 1m", app.Repairs.NotifyNewRequests},
+		{"send drop-off reminders", "*/10 18-21 * * *", app.Repairs.SendDropOffReminders},
+		{"send expiry reminders", reminder.Schedule, app.Reminders.SendScheduledReminders},
 	}
 }
 

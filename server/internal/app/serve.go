@@ -57,9 +57,13 @@ func (app *App) Serve(ctx context.Context, listener net.Listener) error {
 func (app *App) startWorkers(ctx context.Context, workers *sync.WaitGroup) <-chan struct{} {
 	listening := make(chan struct{})
 	markListening := sync.OnceFunc(func() { close(listening) })
+	workers.Go(func() { app.Notifications.DispatchPushes(ctx) })
 	workers.Go(func() {
 		event.Listen(ctx, app.settings.Database.URL, app.logger, event.Subscriber{
-			OnEvent: app.hub.ForwardEvent,
+			OnEvent: func(ctx context.Context, change event.Event) {
+				app.Notifications.HandleEvent(change)
+				app.hub.ForwardEvent(ctx, change)
+			},
 			OnConnect: func(ctx context.Context) {
 				app.hub.ReconnectClients(ctx)
 				markListening()
