@@ -21,6 +21,7 @@ CREATE TABLE workshops (
     CONSTRAINT workshops_unlisted_is_unapproved CHECK (unlisted_at IS NULL OR NOT approved)
 );
 CREATE INDEX workshops_by_rating ON workshops (coalesce(rating_avg, 0) DESC, rating_count DESC, id DESC) WHERE approved;
+CREATE INDEX workshops_by_position ON workshops USING gist (point(lng, lat)) WHERE approved;
 
 CREATE TABLE invitations (
     code_hash text PRIMARY KEY,

@@ -31,12 +31,13 @@ type ratingKey struct {
 }
 
 type distanceKey struct {
-	Haversine float64   `json:"h"`
-	ID        uuid.UUID `json:"id"`
+	Distance float64   `json:"d"`
+	ID       uuid.UUID `json:"id"`
 }
 
-// haversineSQL grows with the great-circle distance. It takes a latitude, the same latitude and a longitude.
-const haversineSQL = `(sind((lat - ?) / 2) ^ 2 + cosd(?) * cosd(lat) * sind((lng - ?) / 2) ^ 2)`
+// distanceSQL takes a longitude and a latitude, and gives a planar distance in degrees, which the workshops_by_position
+// index can order. At Singapore's latitude it is proportional to the haversine distance within 0.04%.
+const distanceSQL = `(point(lng, lat) <-> point(?, ?))`
 
 // ListDirectory returns a page of approved workshops.
 func (service *Service) ListDirectory(
@@ -97,10 +98,14 @@ func findNearestFirst(query *gorm.DB, actor model.Actor, lat, lng float64, page 
 		if err != nil {
 			return database.Page[Listing]{}, err
 		}
-		query = query.Where("("+haversineSQL+", id) > (?, ?)", lat, lat, lng, key.Haversine, key.ID)
+		query = query.Where("("+distanceSQL+", id) > (?, ?)", lng, lat, key.Distance, key.ID)
 	}
-	query = query.Select(listingColumns+", "+haversineSQL+" AS haversine", actor.UserID, lat, lat, lng).Order("haversine, id")
-	return database.FindPage(query, page, func(row Listing) distanceKey {
-		return distanceKey{Haversine: row.Haversine, ID: row.ID}
+	// The index cannot break ties by id, so the inner query takes a page with its ties and the outer one orders them.
+	nearestRows := query.Select("*, "+distanceSQL+" AS distance", lng, lat).Order("distance")
+	pageQuery := query.Session(&gorm.Session{NewDB: true}).
+		Table("(? FETCH FIRST (?) ROWS WITH TIES) AS workshops", nearestRows, page.Size()+1).
+		Select(listingColumns, actor.UserID).Order("distance, id")
+	return database.FindPage(pageQuery, page, func(row Listing) distanceKey {
+		return distanceKey{Distance: row.Distance, ID: row.ID}
 	})
 }

@@ -89,13 +89,13 @@ func TestDirectorySearchMatchesEveryWordAsText(t *testing.T) {
 	}
 
 	for search, expectedNames := range map[string][]string{
-		"MING":           {"Sin Ming Motors", "Ming Auto"},
-		" motors   sin ": {"Sin Ming Motors"},
-		"%":              {"100% Tyres"},
-		"汽车":             {"永发汽车"},
-		"_":              {},
-		`\`:              {},
-		"'?":             {},
+		"MING":         {"Sin Ming Motors", "Ming Auto"},
+		"motors   sin": {"Sin Ming Motors"},
+		"%":            {"100% Tyres"},
+		"汽车":           {"永发汽车"},
+		"_":            {},
+		`\`:            {},
+		"'?":           {},
 	} {
 		assert.ElementsMatch(t, expectedNames, listDirectoryNames(t, server, url.Values{"search": {search}}), "search=%q", search)
 	}

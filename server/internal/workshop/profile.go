@@ -15,8 +15,8 @@ import (
 type Listing struct {
 	model.Workshop
 	IsFavourite bool
-	// Haversine and FavouritedAt are sort keys, each read only by the list that it orders.
-	Haversine    float64
+	// Distance and FavouritedAt are sort keys, each read only by the list that it orders.
+	Distance     float64
 	FavouritedAt time.Time
 }
 
