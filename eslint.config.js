@@ -1,0 +1,38 @@
+const expoConfig = require('eslint-config-expo/flat');
+const { defineConfig } = require('eslint/config');
+const typescript = require('typescript-eslint');
+
+const TEST_FILES = ['**/__tests__/**', 'test-support/**', 'e2e/**'];
+
+module.exports = defineConfig([
+  { ignores: ['**/*generated.ts', '**/dist/', '**/.expo/', 'android/', 'ios/', 'server/'] },
+  expoConfig,
+  {
+    rules: {
+      'import/order': [
+        'error',
+        {
+          alphabetize: { order: 'asc', caseInsensitive: true },
+          'newlines-between': 'always',
+          pathGroups: [{ pattern: '@/**', group: 'internal' }],
+          groups: ['builtin', 'external', 'internal', ['parent', 'sibling', 'index']],
+        },
+      ],
+      // TypeScript checks these, and each rule parses every imported package again.
+      'import/namespace': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+      // Apostrophes are ordinary text in React Native.
+      'react/no-unescaped-entities': 'off',
+    },
+  },
+  {
+    files: ['**/*.ts', '**/*.tsx'],
+    ignores: TEST_FILES,
+    extends: [typescript.configs.recommendedTypeChecked],
+    languageOptions: { parserOptions: { project: 'tsconfig.json', tsconfigRootDir: __dirname } },
+    rules: { '@typescript-eslint/consistent-type-imports': 'error' },
+  },
+  { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
+  { files: TEST_FILES, rules: { '@typescript-eslint/no-require-imports': 'off' } },
+]);
