@@ -1,0 +1,65 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { sizes } from '../tokens/metrics';
+import { IconButton } from './IconButton';
+import { Column, Row } from './Layout';
+import { Text } from './Text';
+
+/** Returns to the previous screen, or to Home when a link opened this one. */
+export function goBack(): void {
+  if (router.canGoBack()) router.back();
+  else router.replace('/');
+}
+
+interface HeaderProps {
+  title?: string;
+  /** Replaces the centred title. */
+  children?: ReactNode;
+  action?: ReactNode;
+}
+
+/** The header of a pushed screen. */
+export function Header({ title, children, action }: HeaderProps) {
+  return (
+    <Row gap="md">
+      <IconButton icon="chevron-back" label="Back" onPress={goBack} />
+      <Column fill>
+        {children}
+        {title ? (
+          <Text variant="cardTitle" align="center" role="heading" maxFontSizeMultiplier={1.4}>
+            {title}
+          </Text>
+        ) : null}
+      </Column>
+      <View style={{ minWidth: sizes.touchTarget }}>{action}</View>
+    </Row>
+  );
+}
+
+interface TabHeaderProps {
+  title: string;
+  /** A small line above the title. */
+  overline?: string;
+  action?: ReactNode;
+}
+
+/** The large title of a tab. */
+export function TabHeader({ title, overline, action }: TabHeaderProps) {
+  return (
+    <Row style={{ minHeight: sizes.touchTarget }}>
+      <Column fill>
+        {overline ? (
+          <Text variant="caption" color="secondary" numberOfLines={1}>
+            {overline}
+          </Text>
+        ) : null}
+        <Text variant="title" role="heading" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+          {title}
+        </Text>
+      </Column>
+      {action}
+    </Row>
+  );
+}

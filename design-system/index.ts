@@ -1,0 +1,49 @@
+export { Avatar } from './components/Avatar';
+export { Banner } from './components/Banner';
+export { Button, ButtonRow } from './components/Button';
+export { Card } from './components/Card';
+export { Chip, ChipGroup } from './components/Chips';
+export { CODE_LENGTH, CodeField } from './components/CodeField';
+export { ConfirmSheet } from './components/ConfirmSheet';
+export { CountBadge } from './components/CountBadge';
+export { type DateFieldProps, DateField } from './components/DateField';
+export { type FieldProps, FieldError, Field } from './components/Field';
+export { goBack, Header, TabHeader } from './components/Header';
+export { type IconName, Icon, IconDisc } from './components/Icon';
+export { IconButton } from './components/IconButton';
+export { PlateChip, StatusDot, StatusPill, Fact } from './components/Labels';
+export { Column, Row, Divider } from './components/Layout';
+export { RowGroup, ListRow, SwitchRow, ValueRow } from './components/Rows';
+export {
+  IsOfflineContext,
+  useContentPadding,
+  usePullToRefresh,
+  ScreenFrame,
+  ScreenFooter,
+  Screen,
+} from './components/Screen';
+export { SectionLabel, Section } from './components/Section';
+export { SelectField } from './components/SelectField';
+export { type SheetProps, Sheet } from './components/Sheet';
+export { Skeleton, SkeletonBlock, CardsSkeleton } from './components/Skeleton';
+export { Stars, StarInput, RatingLabel } from './components/Stars';
+export { EmptyState, ErrorState } from './components/States';
+export { TopTabs, SegmentedControl } from './components/Tabs';
+export { Text } from './components/Text';
+export { BareTextInput, type TextFieldProps, TextField, SearchField } from './components/TextField';
+export { Tile, StatTile } from './components/Tiles';
+export { type TimelineStep, Timeline, ProgressSteps } from './components/Timeline';
+export { FadeInView } from './motion/FadeInView';
+export { ScalePressable } from './motion/ScalePressable';
+export { playSelectionHaptic, playSuccessHaptic } from './motion/haptics';
+export {
+  type DatePickerProps,
+  type TextInputComponent,
+  type PlatformInputs,
+  PlatformInputsContext,
+} from './theme/platformInputs';
+export { useColors, createStyles, useGutter } from './theme/theme';
+export { lightColors, type Colors, type ColorName, darkColors, type Tone } from './tokens/colors';
+export { spacing, type SpacingName, radii, sizes } from './tokens/metrics';
+export { fontFamilies, typography, type TextVariant } from './tokens/typography';
+export { Logo } from './components/Logo';

@@ -1,0 +1,25 @@
+import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
+
+import { type Colors, darkColors, lightColors } from '../tokens/colors';
+
+const NARROW_SCREEN_WIDTH = 375;
+
+export function useColors(): Colors {
+  return useColorScheme() === 'dark' ? darkColors : lightColors;
+}
+
+/** Builds a style sheet for each theme, and returns a hook that picks the current one. */
+export function createStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
+  buildStyles: (colors: Colors) => Styles,
+): () => Styles {
+  const lightStyles = StyleSheet.create(buildStyles(lightColors));
+  const darkStyles = StyleSheet.create(buildStyles(darkColors));
+  return function useStyles() {
+    return useColorScheme() === 'dark' ? darkStyles : lightStyles;
+  };
+}
+
+/** Returns the horizontal margin of a screen's content. */
+export function useGutter(): number {
+  return useWindowDimensions().width < NARROW_SCREEN_WIDTH ? 16 : 20;
+}
