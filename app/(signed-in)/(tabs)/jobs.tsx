@@ -1,0 +1,1 @@
+export { WorkshopJobsScreen as default } from '@/components/jobs/WorkshopJobsScreen';

@@ -1,0 +1,1 @@
+export { EditWorkshopScreen as default } from '@/components/workshop-setup/EditWorkshopScreen';

@@ -1,0 +1,5 @@
+import { Screen, TabHeader } from '@/design-system';
+
+export function AccountScreen() {
+  return <Screen header={<TabHeader title="AccountScreen" />}>{null}</Screen>;
+}

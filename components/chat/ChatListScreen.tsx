@@ -1,0 +1,5 @@
+import { Screen, TabHeader } from '@/design-system';
+
+export function ChatListScreen() {
+  return <Screen header={<TabHeader title="ChatListScreen" />}>{null}</Screen>;
+}

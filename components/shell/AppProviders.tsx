@@ -1,0 +1,48 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { DarkTheme, DefaultTheme, ThemeProvider } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactNode } from 'react';
+import { useColorScheme } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { Toaster } from 'sonner-native';
+
+import { IsOfflineContext, radii, typography, useColors } from '@/design-system';
+import { useIsOffline } from '@/hooks/useConnection';
+
+import { ConnectionProvider } from './ConnectionProvider';
+
+export function AppProviders({ children }: { children: ReactNode }) {
+  const colors = useColors();
+  const baseTheme = useColorScheme() === 'dark' ? DarkTheme : DefaultTheme;
+  const theme = { ...baseTheme, colors: { ...baseTheme.colors, background: colors.canvas } };
+
+  return (
+    <GestureHandlerRootView style={{ flex: 1, backgroundColor: colors.canvas }}>
+      <ThemeProvider value={theme}>
+        <KeyboardProvider>
+          <ConnectionProvider>
+            <IsOfflineContext value={useIsOffline()}>
+              <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+            </IsOfflineContext>
+          </ConnectionProvider>
+          <Toaster
+            visibleToasts={2}
+            toastOptions={{
+              style: {
+                backgroundColor: colors.card,
+                borderRadius: radii.card,
+                borderWidth: 1,
+                borderColor: colors.strong,
+              },
+              titleStyle: { ...typography.label, fontWeight: 'normal', color: colors.text },
+              descriptionStyle: { ...typography.caption, color: colors.secondary },
+              actionButtonTextStyle: { ...typography.captionStrong, fontWeight: 'normal' },
+            }}
+          />
+          <StatusBar style="auto" />
+        </KeyboardProvider>
+      </ThemeProvider>
+    </GestureHandlerRootView>
+  );
+}

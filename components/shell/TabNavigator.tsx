@@ -1,0 +1,98 @@
+import { Tabs } from 'expo-router/js-tabs';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import {
+  Icon,
+  type IconName,
+  playSelectionHaptic,
+  sizes,
+  typography,
+  useColors,
+} from '@/design-system';
+import { useUser } from '@/hooks/useUser';
+import { REFETCH_OPTIONS } from '@/services/api/base';
+import { useGetUnreadCountsQuery } from '@/services/api/chat';
+import { useGetDashboardQuery } from '@/services/api/repairs';
+
+const MAX_BADGE_COUNT = 99;
+
+function buildTabOptions(title: string, icon: IconName, activeIcon: IconName, badgeCount = 0) {
+  const badge = badgeCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : badgeCount;
+  return {
+    title,
+    tabBarAccessibilityLabel: badgeCount > 0 ? `${title}, ${badgeCount}` : title,
+    tabBarBadge: badgeCount > 0 ? badge : undefined,
+    tabBarIcon: ({ focused }: { focused: boolean }) => (
+      <Icon name={focused ? activeIcon : icon} size={24} color={focused ? 'brand' : 'secondary'} />
+    ),
+  };
+}
+
+export function TabNavigator() {
+  const colors = useColors();
+  const { bottom } = useSafeAreaInsets();
+  const isWorkshop = useUser()?.role === 'workshop';
+  const { data: unread } = useGetUnreadCountsQuery(undefined, REFETCH_OPTIONS);
+  const { data: dashboard } = useGetDashboardQuery(undefined, {
+    ...REFETCH_OPTIONS,
+    skip: !isWorkshop,
+  });
+  const unreadCount = unread ? unread.job + unread.general : 0;
+
+  return (
+    <Tabs
+      screenListeners={{ tabPress: playSelectionHaptic }}
+      screenOptions={{
+        headerShown: false,
+        tabBarActiveTintColor: colors.brand,
+        tabBarInactiveTintColor: colors.secondary,
+        tabBarLabelPosition: 'below-icon',
+        tabBarLabelStyle: { ...typography.tab, fontWeight: 'normal', marginHorizontal: -5 },
+        tabBarAllowFontScaling: false,
+        tabBarBadgeStyle: {
+          fontFamily: typography.tab.fontFamily,
+          fontSize: typography.tab.fontSize,
+          color: colors.onAccent,
+          backgroundColor: colors.primaryStart,
+        },
+        tabBarStyle: {
+          height: sizes.tabBar + bottom,
+          paddingTop: 4,
+          backgroundColor: colors.card,
+          borderTopColor: colors.hairline,
+        },
+      }}
+    >
+      <Tabs.Screen name="index" options={buildTabOptions('Home', 'home-outline', 'home')} />
+      <Tabs.Screen
+        name="requests"
+        options={buildTabOptions(
+          'Requests',
+          'document-text-outline',
+          'document-text',
+          dashboard?.openRequestCount,
+        )}
+      />
+      <Tabs.Protected guard={isWorkshop}>
+        <Tabs.Screen
+          name="jobs"
+          options={buildTabOptions('Jobs', 'construct-outline', 'construct')}
+        />
+      </Tabs.Protected>
+      <Tabs.Screen
+        name="chats"
+        options={buildTabOptions('Chats', 'chatbubble-outline', 'chatbubble', unreadCount)}
+      />
+      <Tabs.Protected guard={!isWorkshop}>
+        <Tabs.Screen
+          name="favourites"
+          options={buildTabOptions('Favourites', 'heart-outline', 'heart')}
+        />
+      </Tabs.Protected>
+      <Tabs.Screen
+        name="account"
+        options={buildTabOptions('Account', 'person-outline', 'person')}
+      />
+    </Tabs>
+  );
+}

@@ -1,0 +1,28 @@
+import { TextInput } from 'react-native';
+
+import type { Device } from '@/services/device/types';
+
+import { DatePicker } from './DatePicker';
+import { files } from './files';
+import { links } from './links';
+import { Map } from './Map';
+import { notifications } from './notifications';
+import { sharing } from './sharing';
+
+export function createBrowserDevice(apiUrl: string): Device {
+  return {
+    apiUrl,
+    tokenStore: {
+      load: () => Promise.resolve(localStorage.getItem('sessionToken')),
+      save: (token) => Promise.resolve(localStorage.setItem('sessionToken', token)),
+      clear: () => Promise.resolve(localStorage.removeItem('sessionToken')),
+    },
+    files,
+    links,
+    notifications,
+    sharing,
+    Map,
+    DatePicker,
+    SheetTextInput: TextInput,
+  };
+}

@@ -1,0 +1,3 @@
+import { api } from './generated';
+
+export const { useGetCatalogQuery } = api;

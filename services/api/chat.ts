@@ -1,0 +1,9 @@
+import { api } from './generated';
+
+const chatApi = api.enhanceEndpoints({
+  endpoints: {
+    getUnreadCounts: { providesTags: ['UnreadCounts'] },
+  },
+});
+
+export const { useGetUnreadCountsQuery } = chatApi;

@@ -1,0 +1,32 @@
+import { api, type ServiceRecordPage } from './generated';
+import { type Cursor, CURSOR_PAGING } from './paging';
+
+const vehiclesApi = api
+  .enhanceEndpoints({
+    endpoints: {
+      listVehicles: { providesTags: ['Vehicles'] },
+      createVehicle: { invalidatesTags: ['Vehicles'] },
+      updateVehicle: { invalidatesTags: ['Vehicles'] },
+      deleteVehicle: { invalidatesTags: ['Vehicles', { type: 'Requests', id: 'list' }] },
+    },
+  })
+  .injectEndpoints({
+    endpoints: (build) => ({
+      serviceRecordPages: build.infiniteQuery<ServiceRecordPage, string, Cursor>({
+        infiniteQueryOptions: CURSOR_PAGING,
+        query: ({ queryArg: vehicleId, pageParam }) => ({
+          url: `/vehicles/${encodeURIComponent(vehicleId)}/service-records`,
+          params: { cursor: pageParam },
+        }),
+        providesTags: (_, __, vehicleId) => [{ type: 'ServiceRecords', id: vehicleId }],
+      }),
+    }),
+  });
+
+export const {
+  useListVehiclesQuery,
+  useCreateVehicleMutation,
+  useUpdateVehicleMutation,
+  useDeleteVehicleMutation,
+  useServiceRecordPagesInfiniteQuery,
+} = vehiclesApi;

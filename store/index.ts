@@ -1,0 +1,37 @@
+import {
+  configureStore,
+  type Middleware,
+  type ThunkAction,
+  type UnknownAction,
+} from '@reduxjs/toolkit';
+
+import { baseApi } from '@/services/api/base';
+import type { Device } from '@/services/device/types';
+
+import { cacheReducer } from './cache';
+import { connectionSlice } from './connection';
+import { sessionReducer } from './session';
+
+export function createAppStore(device: Device, listenerMiddleware: Middleware) {
+  return configureStore({
+    reducer: {
+      api: cacheReducer,
+      connection: connectionSlice.reducer,
+      session: sessionReducer,
+    },
+    middleware: (getDefaultMiddleware) =>
+      getDefaultMiddleware({
+        thunk: { extraArgument: device },
+        // Both checks walk the whole cache after every action.
+        immutableCheck: false,
+        serializableCheck: false,
+      })
+        .prepend(listenerMiddleware)
+        .concat(baseApi.middleware),
+  });
+}
+
+export type AppStore = ReturnType<typeof createAppStore>;
+export type RootState = ReturnType<AppStore['getState']>;
+export type AppDispatch = AppStore['dispatch'];
+export type AppThunk<Result = void> = ThunkAction<Result, RootState, Device, UnknownAction>;
