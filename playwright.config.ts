@@ -1,3 +1,5 @@
+import path from 'node:path';
+
 import { defineConfig } from '@playwright/test';
 
 import { API_PORT, API_URL, getDatabaseUrl, WEB_PORT, WEB_URL } from './e2e/support/environment';
@@ -24,7 +26,7 @@ export default defineConfig({
   webServer: [
     {
       command: 'go build -o bin/dev ./dev && exec bin/dev -reset',
-      cwd: 'server',
+      cwd: path.join(__dirname, 'server'),
       url: `${API_URL}/readyz`,
       env: {
         DATABASE_URL: getDatabaseUrl(process.env.E2E_DATABASE_NAME ?? 'pitkaki_e2e'),
@@ -36,6 +38,7 @@ export default defineConfig({
     },
     {
       command: `expo export dev --platform web && sirv dev/dist --single --quiet --host 127.0.0.1 --port ${WEB_PORT}`,
+      cwd: __dirname,
       url: WEB_URL,
       env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' },
       timeout: 600_000,
