@@ -83,6 +83,7 @@ func run(ctx context.Context, shouldReset bool) error {
 		Mail:       fakes.codes,
 		SMS:        fakes.codes,
 		Push:       fakes.pushes,
+		Identity:   &fake.IdentityProvider{Person: samplePerson},
 		Middleware: []gin.HandlerFunc{allowBrowserPreview()},
 	})
 	if err != nil {
@@ -90,6 +91,7 @@ func run(ctx context.Context, shouldReset bool) error {
 	}
 	defer instance.Close()
 	mountDevRoutes(instance, fakes)
+	mountIdentityPage(instance.Router)
 	fakes.codes.OnCode = func(contact, code string) { fmt.Printf("Sign-in code for %s: %s\n", contact, code) }
 
 	stopSchedule, err := instance.StartSchedule(ctx)

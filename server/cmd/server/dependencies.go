@@ -13,6 +13,7 @@ import (
 	"pitkaki/server/internal/calendar"
 	"pitkaki/server/internal/config"
 	"pitkaki/server/internal/gateway"
+	"pitkaki/server/internal/identity/fapi"
 )
 
 // openDependencies builds the real providers. One with no URL stays nil, and its feature is unavailable.
@@ -30,6 +31,11 @@ func openDependencies(ctx context.Context, settings config.Config, logger *slog.
 	}
 	if gateways.PushURL != "" {
 		if dependencies.Push, err = gateway.NewPushSender(gateways.PushURL, gateways.PushToken, gateways.Timeout); err != nil {
+			return app.Dependencies{}, err
+		}
+	}
+	if settings.Identity.IssuerURL != "" {
+		if dependencies.Identity, err = fapi.NewProvider(settings.Identity, dependencies.Clock, gateways.Timeout); err != nil {
 			return app.Dependencies{}, err
 		}
 	}

@@ -112,7 +112,7 @@ func newServices(db *gorm.DB, settings config.Config, dependencies Dependencies)
 		}),
 		Chat:          chat.NewService(db, clock),
 		Content:       content.NewService(db, clock),
-		Identity:      identity.NewService(db, clock, dependencies.Identity, settings.Identity.ReturnURLPrefixes),
+		Identity:      identity.NewService(db, clock, dependencies.Logger, dependencies.Identity, settings.Identity.ReturnURLPrefixes),
 		Notifications: notification.NewService(db, clock, dependencies.Logger, dependencies.Push),
 		Repairs:       repair.NewService(db, clock),
 		Uploads:       uploads,

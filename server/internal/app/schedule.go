@@ -24,6 +24,7 @@ func (app *App) listScheduledTasks() []scheduledTask {
 	return []scheduledTask{
 		{"delete unattached uploads", "@every 10m", app.Uploads.DeleteUnattachedUploads},
 		{"delete expired codes and sessions", "@every 1h", app.Accounts.DeleteExpiredRows},
+		{"delete expired identity imports", "@every 1m", app.Identity.DeleteExpiredImports},
 		{"delete old notifications", "@every 1h", app.Notifications.DeleteOldNotifications},
 		{"announce approval changes", "@every 10s", app.Workshops.AnnounceApprovalChanges},
 		{"expire requests", "@every 1m", app.Repairs.ExpireRequests},

@@ -26,8 +26,8 @@ type Service struct {
 }
 
 // NewService returns a Service. provider is nil when none is configured.
-func NewService(db *gorm.DB, clock calendar.Clock, provider Provider, returnURLPrefixes []string) *Service {
-	return &Service{db: db, clock: clock, logger: slog.Default(), provider: provider, returnURLPrefixes: returnURLPrefixes}
+func NewService(db *gorm.DB, clock calendar.Clock, logger *slog.Logger, provider Provider, returnURLPrefixes []string) *Service {
+	return &Service{db: db, clock: clock, logger: logger, provider: provider, returnURLPrefixes: returnURLPrefixes}
 }
 
 // GetPublicKeys returns the keys that the operator registers with the provider.
