@@ -38,3 +38,7 @@ func (h *handlers) UpdateVehicle(ctx context.Context, request openapi.UpdateVehi
 	}
 	return openapi.UpdateVehicle200JSONResponse(wire.ToVehicle(vehicle)), nil
 }
+
+func (h *handlers) DeleteVehicle(ctx context.Context, request openapi.DeleteVehicleRequestObject) (openapi.DeleteVehicleResponseObject, error) {
+	return openapi.DeleteVehicle204Response{}, h.Vehicles.DeleteVehicle(ctx, getActor(ctx), request.ID)
+}
