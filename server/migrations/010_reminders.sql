@@ -6,5 +6,6 @@ CREATE TABLE reminder_logs (
     expiry_date date NOT NULL,
     offset_days integer NOT NULL CHECK (offset_days IN (30, 7, 1)),
     sent_at timestamptz NOT NULL,
-    PRIMARY KEY (vehicle_id, kind, expiry_date, offset_days)
+    PRIMARY KEY (expiry_date, kind, offset_days, vehicle_id)
 );
+CREATE INDEX reminder_logs_vehicle ON reminder_logs (vehicle_id);
