@@ -1,0 +1,128 @@
+package repair_test
+
+import (
+	"net/http"
+	"testing"
+
+	"github.com/google/uuid"
+	"github.com/stretchr/testify/assert"
+
+	"pitkaki/server/internal/openapi"
+	"pitkaki/server/internal/testserver"
+)
+
+func (f fixture) deleteVehicle(t *testing.T, vehicleID *uuid.UUID) testserver.Response {
+	t.Helper()
+	return f.motorist.Delete(t, "/vehicles/"+vehicleID.String())
+}
+
+func deleteAccount(t *testing.T, client *testserver.Client) {
+	t.Helper()
+	client.Delete(t, "/me").RequireStatus(t, http.StatusNoContent)
+}
+
+func TestActiveJobBlocksVehicleDeletion(t *testing.T) {
+	f := startFixture(t)
+	job := f.createJob(t)
+
+	for _, status := range []openapi.JobStatus{booked, inProgress, ready} {
+		f.workshop.MoveJob(t, job.ID, status)
+
+		assertConflict(t, f.deleteVehicle(t, job.VehicleID), "vehicle_has_active_job")
+	}
+}
+
+func TestVehicleDeletionCancelsOnlyItsOpenRequests(t *testing.T) {
+	f := startFixture(t)
+	request, otherRequest := f.motorist.CreateRequest(t), f.motorist.CreateRequest(t)
+
+	f.deleteVehicle(t, request.VehicleID).RequireStatus(t, http.StatusNoContent)
+
+	assert.Equal(t, openapi.RequestStatusCancelled, getRequest(t, f.motorist, request.ID).Status)
+	assert.Equal(t, otherRequest, getRequest(t, f.motorist, otherRequest.ID))
+}
+
+func TestVehicleDeletionLeavesExpiredRequestExpired(t *testing.T) {
+	f := startFixture(t)
+	request := f.motorist.CreateRequest(t)
+	f.Clock.Advance(requestLifetime)
+
+	f.deleteVehicle(t, request.VehicleID).RequireStatus(t, http.StatusNoContent)
+
+	assert.Equal(t, openapi.RequestStatusExpired, getRequest(t, f.motorist, request.ID).Status)
+}
+
+func TestAcceptAgainstVehicleDeletionHasOneWinner(t *testing.T) {
+	f := startFixture(t)
+	quote := f.createQuote(t)
+	vehicleID := getRequest(t, f.motorist, quote.RequestID).VehicleID
+
+	f.assertFirstCallWins(t, "requests", quote.RequestID,
+		preparePost(t, f.motorist, formatQuotePath(quote.ID)+"/accept", nil), func() testserver.Response { return f.deleteVehicle(t, vehicleID) })
+}
+
+func TestMotoristDeletionCancelsJobAndTellsWorkshopNothingPersonal(t *testing.T) {
+	f := startFixture(t)
+	job := f.createJob(t, inProgress)
+
+	deleteAccount(t, f.motorist)
+
+	assert.Equal(t, cancelled, getJob(t, f.workshop, job.ID).Status)
+	assert.Equal(t, []string{"Job cancelled: Brakes · S$250. The motorist closed their account."}, f.listNotificationTexts(t, f.workshop, "job_cancelled"))
+}
+
+func TestMotoristDeletionErasesRequestDetails(t *testing.T) {
+	f := startFixture(t)
+	request := f.createDetailedRequest(t)
+
+	deleteAccount(t, f.motorist)
+
+	assert.Equal(t, 1, f.CountRows(t, "requests",
+		"id = ? AND status = 'cancelled' AND description = '' AND photo_urls = '{}' AND num_nonnulls(lat, lng, vehicle_plate) = 0", request.ID))
+}
+
+func TestMotoristDeletionErasesOnlyMotoristsReasonsAndComments(t *testing.T) {
+	f := startFixture(t)
+	ownCancellation, workshopCancellation := f.createJob(t), testserver.CreateJob(t, f.motorist, f.workshop)
+	f.motorist.Post(t, formatJobPath(ownCancellation.ID)+"/status", fields{"status": cancelled, "reason": "In hospital"}).RequireStatus(t, http.StatusOK)
+	f.workshop.Post(t, formatJobPath(workshopCancellation.ID)+"/status", fields{"status": cancelled, "reason": "No parts"}).RequireStatus(t, http.StatusOK)
+	ratedJob := testserver.CreateCollectedJob(t, f.motorist, f.workshop)
+	f.motorist.Post(t, formatJobPath(ratedJob.ID)+"/rating", fields{"stars": 4, "comment": "Near my flat"}).RequireStatus(t, http.StatusCreated)
+
+	deleteAccount(t, f.motorist)
+
+	assert.Nil(t, getJob(t, f.workshop, ownCancellation.ID).CancelReason)
+	assert.Equal(t, new("No parts"), getJob(t, f.workshop, workshopCancellation.ID).CancelReason)
+	rating := getJob(t, f.workshop, ratedJob.ID).Rating
+	assert.Equal(t, &openapi.Rating{JobID: ratedJob.ID, Stars: 4, CreatedAt: rating.CreatedAt}, rating)
+}
+
+func TestReadyJobIsCollectedWithoutRecordAfterMotoristDeletion(t *testing.T) {
+	f := startFixture(t)
+	job := f.createJob(t, inProgress, ready)
+	deleteAccount(t, f.motorist)
+
+	assert.Equal(t, collected, f.workshop.MoveJob(t, job.ID, collected).Status)
+	assert.Zero(t, f.CountRows(t, "service_records", "job_id = ?", job.ID))
+}
+
+func TestWorkshopClosureWithdrawsPendingQuotes(t *testing.T) {
+	f := startFixture(t)
+	quote := f.createQuote(t)
+
+	deleteAccount(t, f.workshop)
+
+	assert.Equal(t, 1, f.CountRows(t, "quotes", "id = ? AND status = 'withdrawn'", quote.ID))
+}
+
+func TestWorkshopClosureCancelsOnlyJobsBeforeReady(t *testing.T) {
+	f := startFixture(t)
+	startedJob := f.createJob(t, inProgress)
+	readyJob := f.workshop.MoveJob(t, testserver.CreateJob(t, f.motorist, f.workshop).ID, inProgress, ready)
+
+	deleteAccount(t, f.workshop)
+
+	assert.Equal(t, cancelled, getJob(t, f.motorist, startedJob.ID).Status)
+	assert.Len(t, f.listNotificationTexts(t, f.motorist, "job_cancelled"), 1)
+	assert.Equal(t, collected, f.motorist.MoveJob(t, readyJob.ID, collected).Status)
+}
