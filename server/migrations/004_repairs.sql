@@ -23,7 +23,8 @@ CREATE TABLE requests (
 CREATE INDEX requests_motorist ON requests (motorist_id, created_at DESC, id DESC);
 CREATE INDEX requests_vehicle ON requests (vehicle_id);
 CREATE INDEX requests_open ON requests (created_at DESC, id DESC) WHERE status = 'open';
-CREATE INDEX requests_open_expiry ON requests (expires_at) WHERE status = 'open';
+-- The included columns let the dashboard count open requests from the index alone.
+CREATE INDEX requests_open_expiry ON requests (expires_at) INCLUDE (area, id) WHERE status = 'open';
 
 CREATE TABLE quotes (
     id uuid PRIMARY KEY DEFAULT gen_random_uuid(),

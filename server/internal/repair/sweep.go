@@ -20,6 +20,8 @@ const (
 	// dropOffReminderHour is the Singapore hour from which tomorrow's drop-offs are announced.
 	dropOffReminderHour = 18
 	newRequestsInterval = 15 * time.Minute
+	// maxNewRequestAge keeps a first run from counting every open request for every workshop.
+	maxNewRequestAge = time.Hour
 )
 
 // skipLocked claims rows, so that concurrent sweeps divide them and never wait for a user's transaction.
@@ -30,7 +32,7 @@ const claimNewRequestCountsSQL = `WITH claimed AS MATERIALIZED (
 		CROSS JOIN LATERAL (
 			SELECT count(*) AS request_count FROM requests
 			WHERE requests.status = 'open' AND requests.expires_at > @now
-				AND requests.created_at > COALESCE(workshops.new_requests_notified_at, workshops.created_at)
+				AND requests.created_at > GREATEST(workshops.new_requests_notified_at, @oldest)
 				AND requests.created_at <= @now
 				AND requests.area = ANY(array_append(workshops.areas, @anywhere))
 				AND NOT EXISTS (SELECT FROM quotes WHERE request_id = requests.id AND workshop_id = workshops.id)
@@ -97,7 +99,8 @@ func (service *Service) NotifyNewRequests(ctx context.Context) error {
 			RequestCount int
 		}
 		err := tx.Raw(claimNewRequestCountsSQL, map[string]any{
-			"now": now, "cutoff": now.Add(-newRequestsInterval), "anywhere": catalog.AnywhereID, "limit": sweepBatchSize,
+			"now": now, "cutoff": now.Add(-newRequestsInterval), "oldest": now.Add(-maxNewRequestAge),
+			"anywhere": catalog.AnywhereID, "limit": sweepBatchSize,
 		}).Scan(&rows).Error
 		if err != nil {
 			return nil, fmt.Errorf("claim workshops with new requests: %w", err)

@@ -113,6 +113,14 @@ func TestNewRequestsPushIsSentAtMostEveryFifteenMinutes(t *testing.T) {
 	assert.Equal(t, slices.Repeat([]string{"1 new request in your areas: Take a look and send a quote."}, 2), f.notifyNewRequests(t))
 }
 
+func TestNewRequestsPushIgnoresRequestsOlderThanOneHour(t *testing.T) {
+	f := startFixture(t)
+	f.motorist.CreateRequest(t)
+	f.Clock.Advance(time.Hour)
+
+	assert.Empty(t, f.notifyNewRequests(t))
+}
+
 func TestNewRequestsPushHonoursSwitch(t *testing.T) {
 	f := startFixture(t)
 	f.ExecSQL(t, "UPDATE users SET notify_new_requests = false WHERE id = ?", f.workshop.User.ID)
