@@ -31,7 +31,6 @@ const PERSISTED_ENDPOINTS = [
   'favouritePages',
   'getJob',
   'getRequest',
-  'getThread',
   'openRequestPages',
   'quotePages',
   'notificationPages',

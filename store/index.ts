@@ -9,6 +9,7 @@ import { baseApi } from '@/services/api/base';
 import type { Device } from '@/services/device/types';
 
 import { cacheReducer } from './cache';
+import { conversationsReducer, messageQueueReducer } from './chat';
 import { connectionSlice } from './connection';
 import { sessionReducer } from './session';
 
@@ -17,6 +18,8 @@ export function createAppStore(device: Device, listenerMiddleware: Middleware) {
     reducer: {
       api: cacheReducer,
       connection: connectionSlice.reducer,
+      conversations: conversationsReducer,
+      messageQueue: messageQueueReducer,
       session: sessionReducer,
     },
     middleware: (getDefaultMiddleware) =>

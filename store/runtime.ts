@@ -2,10 +2,10 @@ import { createListenerMiddleware } from '@reduxjs/toolkit';
 import { type Persistor, persistStore } from 'redux-persist';
 
 import { baseApi, sessionRejected } from '@/services/api/base';
-import type { Session } from '@/services/api/generated';
+import type { Session, User } from '@/services/api/generated';
 import type { Device } from '@/services/device/types';
 
-import { type AppStore, createAppStore } from './index';
+import { type AppStore, createAppStore, type RootState } from './index';
 import { sessionEnded, sessionStarted } from './session';
 
 /** The store with what persists it. */
@@ -17,7 +17,7 @@ export interface Runtime {
 
 /** Creates the store and restores what the phone holds. */
 export async function createRuntime(device: Device): Promise<Runtime> {
-  const listeners = createListenerMiddleware();
+  const listeners = createListenerMiddleware<RootState>();
   const store = createAppStore(device, listeners.middleware);
   const [persistor, token] = await Promise.all([restoreState(store), device.tokenStore.load()]);
   const runtime = { device, store, persistor };
@@ -27,6 +27,11 @@ export async function createRuntime(device: Device): Promise<Runtime> {
       // A slow call of the previous account must not sign out the current one.
       if (rejectedToken === store.getState().session.token) await endSession(runtime);
     },
+  });
+  listeners.startListening({
+    predicate: (_, state, previousState) =>
+      hasLeftWorkshop(previousState.session.user, state.session.user),
+    effect: () => forgetWorkshop(runtime),
   });
 
   const { user } = store.getState().session;
@@ -56,4 +61,18 @@ export async function endSession({ device, store, persistor }: Runtime) {
   await persistor.flush();
   // Neither may keep the other from running; invalidating a push token fails offline.
   await Promise.allSettled([device.files.clear(), device.notifications.clear()]);
+}
+
+function hasLeftWorkshop(previousUser: User | null, user: User | null): boolean {
+  return !!user && !!previousUser?.workshopId && user.workshopId !== previousUser.workshopId;
+}
+
+/** Removes what was cached and queued, which belongs to the workshop, and keeps the session. */
+async function forgetWorkshop({ device, store }: Runtime) {
+  const { token, user } = store.getState().session;
+  if (!token || !user) return;
+  store.dispatch(sessionEnded());
+  store.dispatch(baseApi.util.resetApiState());
+  store.dispatch(sessionStarted({ token, user }));
+  await device.files.clear();
 }

@@ -6,6 +6,7 @@ import {
   useRequestPagesInfiniteQuery,
 } from '@/services/api/repairs';
 import { useListVehiclesQuery, useServiceRecordPagesInfiniteQuery } from '@/services/api/vehicles';
+import { useFavouritePagesInfiniteQuery } from '@/services/api/workshops';
 
 // These components render nothing. They hold subscriptions, which keep what must be readable offline
 // fetched: an invalidated entry with no subscriber is deleted instead of refetched.
@@ -31,6 +32,7 @@ export function MotoristOfflineData() {
   const openRequests = useRequestPagesInfiniteQuery({ group: 'open' }, REFETCH_OPTIONS).data;
   useRequestPagesInfiniteQuery({ group: 'active' }, REFETCH_OPTIONS);
   useRequestPagesInfiniteQuery({ group: 'closed' }, REFETCH_OPTIONS);
+  useFavouritePagesInfiniteQuery(undefined, REFETCH_OPTIONS);
   return (
     <>
       {vehicles.map(({ id }) => (

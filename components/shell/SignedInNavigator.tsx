@@ -1,6 +1,6 @@
 import { Stack } from 'expo-router';
 
-import { ChatSync } from '@/components/chat/ChatSync';
+import { ChatProvider } from '@/components/chat/ChatProvider';
 import { NotificationsProvider } from '@/components/notifications/NotificationsProvider';
 import { useUser } from '@/hooks/useUser';
 
@@ -10,18 +10,19 @@ export function SignedInNavigator() {
   const role = useUser()?.role;
   return (
     <NotificationsProvider>
-      <Stack screenOptions={{ headerShown: false }}>
-        <Stack.Screen name="(tabs)" />
-        <Stack.Protected guard={role === 'motorist'}>
-          <Stack.Screen name="(motorist)" />
-        </Stack.Protected>
-        <Stack.Protected guard={role === 'workshop'}>
-          <Stack.Screen name="(workshop)" />
-        </Stack.Protected>
-      </Stack>
+      <ChatProvider>
+        <Stack screenOptions={{ headerShown: false }}>
+          <Stack.Screen name="(tabs)" />
+          <Stack.Protected guard={role === 'motorist'}>
+            <Stack.Screen name="(motorist)" />
+          </Stack.Protected>
+          <Stack.Protected guard={role === 'workshop'}>
+            <Stack.Screen name="(workshop)" />
+          </Stack.Protected>
+        </Stack>
+      </ChatProvider>
       {role === 'motorist' && <MotoristOfflineData />}
       <JobOfflineData />
-      <ChatSync />
     </NotificationsProvider>
   );
 }

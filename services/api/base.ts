@@ -22,7 +22,6 @@ const TAG_TYPES = [
   'DriverProfile',
   'Favourites',
   'Jobs',
-  'Messages',
   'Notifications',
   'Quotes',
   'Requests',

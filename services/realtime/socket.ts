@@ -20,7 +20,7 @@ export interface ServerEvents {
 
 interface ClientEvents {
   'message:send': (input: MessageInput, acknowledge: (ack: MessageAck) => void) => void;
-  'message:read': (input: MessageReadInput, acknowledge: (ack: MessageAck) => void) => void;
+  'message:read': (input: MessageReadInput, acknowledge?: (ack: MessageAck) => void) => void;
 }
 
 export type AppSocket = Socket<ServerEvents, ClientEvents>;

@@ -1,3 +1,0 @@
-export function ChatSync() {
-  return null;
-}
