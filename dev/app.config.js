@@ -1,4 +1,19 @@
-const config = require('../app.config');
+const {
+  name,
+  slug,
+  scheme,
+  orientation,
+  userInterfaceStyle,
+  experiments,
+} = require('../app.config');
 
-// Expo Go and the browser take no native configuration, so the plugins are left out.
-module.exports = { ...config, platforms: ['ios', 'android', 'web'], plugins: [] };
+// Expo Go and the browser take no native configuration, so that part is left out.
+module.exports = {
+  name,
+  slug,
+  scheme,
+  orientation,
+  userInterfaceStyle,
+  experiments,
+  platforms: ['ios', 'android', 'web'],
+};
