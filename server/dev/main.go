@@ -20,6 +20,7 @@ import (
 	_ "gocloud.dev/blob/memblob"  // Registers mem:// buckets.
 
 	"pitkaki/server/dev/fake"
+	"pitkaki/server/dev/seed"
 	"pitkaki/server/internal/app"
 	"pitkaki/server/internal/config"
 )
@@ -92,6 +93,10 @@ func run(ctx context.Context, shouldReset bool) error {
 	defer instance.Close()
 	mountDevRoutes(instance, fakes)
 	mountIdentityPage(instance.Router)
+	if err := seed.Run(ctx, instance, fakes.clock, fakes.codes); err != nil {
+		return err
+	}
+	printTestLogins()
 	fakes.codes.OnCode = func(contact, code string) { fmt.Printf("Sign-in code for %s: %s\n", contact, code) }
 
 	stopSchedule, err := instance.StartSchedule(ctx)
@@ -107,4 +112,15 @@ func allowBrowserPreview() gin.HandlerFunc {
 	corsConfig.AllowAllOrigins = true
 	corsConfig.AddAllowHeaders("Authorization")
 	return cors.New(corsConfig)
+}
+
+func printTestLogins() {
+	fmt.Printf(`Test logins (each sign-in code is printed here):
+  Motorist             %s
+  Workshop owner       %s
+  Workshop staff       %s
+  Unapproved workshop  %s
+To approve a newly registered workshop, run this in psql on the dev database:
+  UPDATE workshops SET approved = true WHERE NOT approved AND unlisted_at IS NULL;
+`, seed.MotoristEmail, seed.WorkshopEmail, seed.StaffEmail, seed.UnapprovedWorkshopEmail)
 }
