@@ -1,19 +1,29 @@
-import { type MouseEvent, useState } from 'react';
+import { type CSSProperties, type MouseEvent, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import { Icon, radii, useColors } from '@/design-system';
 import type { MapProps } from '@/services/device/Map';
+import { MapOriginDot } from '@/services/device/MapOriginDot';
+import type { Coordinates } from '@/utils/distance';
 
 const KM_PER_DEGREE = 111;
 const PIN_SIZE = 28;
 const SELECTED_PIN_SIZE = 38;
 
 /** Places the markers to scale on a drawn street pattern. It cannot pan or zoom. */
-export function Map({ centre, height, ...props }: MapProps) {
+export function Map({ centre, height, origin, ...props }: MapProps) {
   const colors = useColors();
   const [width, setWidth] = useState(0);
   const pixelsPerDegree = (Math.min(width, height) * KM_PER_DEGREE) / props.spanKm;
+
+  function getPosition({ lat, lng }: Coordinates): CSSProperties {
+    return {
+      position: 'absolute',
+      left: width / 2 + (lng - centre.lng) * pixelsPerDegree,
+      top: height / 2 - (lat - centre.lat) * pixelsPerDegree,
+    };
+  }
 
   function handleClick({ clientX, clientY, currentTarget }: MouseEvent) {
     const bounds = currentTarget.getBoundingClientRect();
@@ -43,6 +53,11 @@ export function Map({ centre, height, ...props }: MapProps) {
         onClick={handleClick}
         style={{ position: 'absolute', inset: 0 }}
       >
+        {origin && (
+          <div style={{ ...getPosition(origin), transform: 'translate(-50%, -50%)', zIndex: 1 }}>
+            <MapOriginDot />
+          </div>
+        )}
         {props.markers.map((marker) => {
           const isSelected = marker.id === props.selectedMarkerId;
           const size = isSelected ? SELECTED_PIN_SIZE : PIN_SIZE;
@@ -55,11 +70,10 @@ export function Map({ centre, height, ...props }: MapProps) {
                 props.onMarkerPress?.(marker.id);
               }}
               style={{
-                position: 'absolute',
+                ...getPosition(marker),
+                transform: 'translate(-50%, -100%)',
                 display: 'flex',
                 zIndex: isSelected ? 1 : 0,
-                left: width / 2 + (marker.lng - centre.lng) * pixelsPerDegree - size / 2,
-                top: height / 2 - (marker.lat - centre.lat) * pixelsPerDegree - size,
               }}
             >
               <Icon name="location" size={size} color={isSelected ? 'brand' : 'decorationEnd'} />

@@ -7,6 +7,8 @@ import MapView, { Marker, type Region } from 'react-native-maps';
 import { Column, IconDisc, radii, Text, useColors } from '@/design-system';
 import type { Coordinates } from '@/utils/distance';
 
+import { MapOriginDot } from './MapOriginDot';
+
 export interface MapMarker extends Coordinates {
   id: string;
   title: string;
@@ -19,6 +21,8 @@ export interface MapProps {
   centre: Coordinates;
   /** The least distance shown from edge to edge. */
   spanKm: number;
+  /** Shown as a dot: the position that distances are measured from. */
+  origin?: Coordinates;
   markers: MapMarker[];
   selectedMarkerId?: string;
   onMarkerPress?: (id: string) => void;
@@ -40,7 +44,7 @@ function isMapAvailable(): boolean {
 
 /** A map. With neither press handler it is a still picture that does not capture scrolling. */
 export function Map(props: MapProps) {
-  const { centre, spanKm, onMarkerPress, onPress } = props;
+  const { centre, spanKm, origin, onMarkerPress, onPress } = props;
   const colors = useColors();
   const mapRef = useRef<MapView>(null);
   const isInteractive = onPress !== undefined || onMarkerPress !== undefined;
@@ -68,6 +72,15 @@ export function Map(props: MapProps) {
             onPress?.({ lat: coordinate.latitude, lng: coordinate.longitude });
           }}
         >
+          {origin && (
+            <Marker
+              coordinate={{ latitude: origin.lat, longitude: origin.lng }}
+              anchor={{ x: 0.5, y: 0.5 }}
+              tappable={false}
+            >
+              <MapOriginDot />
+            </Marker>
+          )}
           {props.markers.map((marker) => {
             const isSelected = marker.id === props.selectedMarkerId;
             return (
