@@ -1,6 +1,8 @@
-export type PromptReason = 'request' | 'expiry' | 'workshop';
+import { useAppDispatch } from '@/hooks/useStore';
+import { type PromptReason, promptRequested } from '@/store/notificationPrompt';
 
-/** Returns a function that asks for notification permission, if it was never asked. */
+/** Returns a function that asks for notification permission, unless the user has already decided. */
 export function useNotificationPrompt(): (reason: PromptReason) => void {
-  return () => undefined;
+  const dispatch = useAppDispatch();
+  return (reason) => void dispatch(promptRequested(reason));
 }

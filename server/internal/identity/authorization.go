@@ -18,7 +18,7 @@ import (
 )
 
 const (
-	defaultReturnURL = "pitkaki://identity-return"
+	defaultReturnURL = "pitkaki://identity/return"
 	// stepLifetime applies to the sign-in, and again to the confirmation.
 	stepLifetime = 15 * time.Minute
 )

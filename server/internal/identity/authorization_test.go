@@ -12,7 +12,7 @@ import (
 	"pitkaki/server/internal/testserver"
 )
 
-const failedLink = "pitkaki://identity-return?error=failed"
+const failedLink = "pitkaki://identity/return?error=failed"
 
 func TestImportIsUnavailableWithoutProvider(t *testing.T) {
 	motorist := testserver.Start(t).CreateMotorist(t)
@@ -29,7 +29,7 @@ func TestWorkshopCannotStartImport(t *testing.T) {
 func TestReturnURLMustLeadToApp(t *testing.T) {
 	_, motorist := startServer(t)
 
-	for _, returnURL := range []string{"https://other.test/", "https://app.pitkaki.test@other.test/", "pitkaki://identity-return#"} {
+	for _, returnURL := range []string{"https://other.test/", "https://app.pitkaki.test@other.test/", "pitkaki://identity/return#"} {
 		assert.Contains(t, motorist.Post(t, "/identity/start", fields{"returnUrl": returnURL}).RequireFieldErrors(t), "returnUrl")
 	}
 }
@@ -39,7 +39,7 @@ func TestCancelledSignInReturnsErrorAndStoresNothing(t *testing.T) {
 
 	link := sendCallback(t, server, startImport(t, motorist), "error=access_denied")
 
-	assert.Equal(t, "pitkaki://identity-return?error=cancelled", link)
+	assert.Equal(t, "pitkaki://identity/return?error=cancelled", link)
 	assert.Zero(t, server.CountRows(t, "identity_imports", "true"))
 }
 
