@@ -951,6 +951,53 @@ paths:
         '204': { description: Done }
         default: { $ref: '#/components/responses/Error' }
 
+  /reports:
+    post:
+      operationId: createReport
+      tags: [Moderation]
+      summary: Report content or a workshop to the operator
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/ReportInput' } } }
+      responses:
+        '201':
+          description: Created
+          content: { application/json: { schema: { $ref: '#/components/schemas/Report' } } }
+        default: { $ref: '#/components/responses/Error' }
+
+  /blocks:
+    get:
+      operationId: listBlocks
+      tags: [Moderation]
+      summary: "The blocks that the caller's side made, in one page"
+      responses:
+        '200':
+          description: OK
+          content: { application/json: { schema: { $ref: '#/components/schemas/BlockPage' } } }
+        default: { $ref: '#/components/responses/Error' }
+    post:
+      operationId: createBlock
+      tags: [Moderation]
+      summary: 'Block the other party, or return the existing block'
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/BlockInput' } } }
+      responses:
+        '201':
+          description: Created
+          content: { application/json: { schema: { $ref: '#/components/schemas/Block' } } }
+        default: { $ref: '#/components/responses/Error' }
+
+  /blocks/{id}:
+    delete:
+      operationId: deleteBlock
+      tags: [Moderation]
+      summary: Undo a block
+      parameters: [{ $ref: '#/components/parameters/Id' }]
+      responses:
+        '204': { description: Done }
+        default: { $ref: '#/components/responses/Error' }
+
   /identity/start:
     post:
       operationId: startIdentityImport
@@ -2213,6 +2260,61 @@ components:
       additionalProperties: false
       properties:
         ids: { type: array, items: { type: string, format: uuid }, maxItems: 100 }
+
+    ReportSubjectType:
+      type: string
+      enum: [message, request, review, workshop]
+
+    ReportReason:
+      type: string
+      enum: [spam, abuse, scam, other]
+
+    Report:
+      type: object
+      required: [id, subjectType, subjectId, reason, createdAt]
+      properties:
+        id: { type: string, format: uuid }
+        subjectType: { $ref: '#/components/schemas/ReportSubjectType' }
+        subjectId: { type: string, format: uuid }
+        reason: { $ref: '#/components/schemas/ReportReason' }
+        createdAt: { type: string, format: date-time }
+
+    ReportInput:
+      type: object
+      description: Reporting the same subject again updates the earlier report.
+      required: [subjectType, subjectId, reason]
+      additionalProperties: false
+      properties:
+        subjectType: { $ref: '#/components/schemas/ReportSubjectType' }
+        subjectId: { type: string, format: uuid }
+        reason: { $ref: '#/components/schemas/ReportReason' }
+        details: { type: string, maxLength: 500 }
+
+    Block:
+      type: object
+      description: "A block that the caller's side made. `name` is the blocked party's."
+      required: [id, motoristId, workshopId, name, createdAt]
+      properties:
+        id: { type: string, format: uuid }
+        motoristId: { type: string, format: uuid }
+        workshopId: { type: string, format: uuid }
+        name: { type: string }
+        createdAt: { type: string, format: date-time }
+
+    BlockPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Block' } }
+        nextCursor: { type: string, nullable: true }
+
+    BlockInput:
+      type: object
+      description: A motorist names a workshop. A workshop names a motorist with whom it shares a thread.
+      required: [partyId]
+      additionalProperties: false
+      properties:
+        partyId: { type: string, format: uuid }
 
     IdentityStartInput:
       type: object

@@ -18,6 +18,7 @@ export const CACHE_STORAGE_KEY = 'cache';
 const REQUEST_TIMEOUT_MS = 20_000;
 
 const TAG_TYPES = [
+  'Blocks',
   'Dashboard',
   'DriverProfile',
   'Favourites',

@@ -583,6 +583,29 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.notificationReadInput,
       }),
     }),
+    createReport: build.mutation<CreateReportApiResponse, CreateReportApiArg>({
+      query: (queryArg) => ({
+        url: `/reports`,
+        method: "POST",
+        body: queryArg.reportInput,
+      }),
+    }),
+    listBlocks: build.query<ListBlocksApiResponse, ListBlocksApiArg>({
+      query: () => ({ url: `/blocks` }),
+    }),
+    createBlock: build.mutation<CreateBlockApiResponse, CreateBlockApiArg>({
+      query: (queryArg) => ({
+        url: `/blocks`,
+        method: "POST",
+        body: queryArg.blockInput,
+      }),
+    }),
+    deleteBlock: build.mutation<DeleteBlockApiResponse, DeleteBlockApiArg>({
+      query: (queryArg) => ({
+        url: `/blocks/${encodeURIComponent(String(queryArg.id))}`,
+        method: "DELETE",
+      }),
+    }),
     startIdentityImport: build.mutation<
       StartIdentityImportApiResponse,
       StartIdentityImportApiArg
@@ -967,6 +990,20 @@ export type ListNotificationsApiArg = {
 export type MarkNotificationsReadApiResponse = unknown;
 export type MarkNotificationsReadApiArg = {
   notificationReadInput: NotificationReadInput;
+};
+export type CreateReportApiResponse = /** status 201 Created */ Report;
+export type CreateReportApiArg = {
+  reportInput: ReportInput;
+};
+export type ListBlocksApiResponse = /** status 200 OK */ BlockPage;
+export type ListBlocksApiArg = void;
+export type CreateBlockApiResponse = /** status 201 Created */ Block;
+export type CreateBlockApiArg = {
+  blockInput: BlockInput;
+};
+export type DeleteBlockApiResponse = unknown;
+export type DeleteBlockApiArg = {
+  id: string;
 };
 export type StartIdentityImportApiResponse = /** status 200 OK */ IdentityStart;
 export type StartIdentityImportApiArg = {
@@ -1528,6 +1565,35 @@ export type NotificationPage = {
 };
 export type NotificationReadInput = {
   ids?: string[];
+};
+export type ReportSubjectType = "message" | "request" | "review" | "workshop";
+export type ReportReason = "spam" | "abuse" | "scam" | "other";
+export type Report = {
+  id: string;
+  subjectType: ReportSubjectType;
+  subjectId: string;
+  reason: ReportReason;
+  createdAt: string;
+};
+export type ReportInput = {
+  subjectType: ReportSubjectType;
+  subjectId: string;
+  reason: ReportReason;
+  details?: string;
+};
+export type Block = {
+  id: string;
+  motoristId: string;
+  workshopId: string;
+  name: string;
+  createdAt: string;
+};
+export type BlockPage = {
+  items: Block[];
+  nextCursor: string | null;
+};
+export type BlockInput = {
+  partyId: string;
 };
 export type IdentityStart = {
   url: string;

@@ -289,6 +289,11 @@ export const LIMITS = {
       "maxItems": 100
     }
   },
+  "ReportInput": {
+    "details": {
+      "maxLength": 500
+    }
+  },
   "IdentityStartInput": {
     "returnUrl": {
       "minLength": 1,

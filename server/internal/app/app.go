@@ -18,6 +18,7 @@ import (
 	"pitkaki/server/internal/database"
 	"pitkaki/server/internal/httpapi"
 	"pitkaki/server/internal/identity"
+	"pitkaki/server/internal/moderation"
 	"pitkaki/server/internal/notification"
 	"pitkaki/server/internal/openapi"
 	"pitkaki/server/internal/realtime"
@@ -113,6 +114,7 @@ func newServices(db *gorm.DB, settings config.Config, dependencies Dependencies)
 		Chat:          chat.NewService(db, clock),
 		Content:       content.NewService(db, clock),
 		Identity:      identity.NewService(db, clock, dependencies.Logger, dependencies.Identity, settings.Identity.ReturnURLPrefixes),
+		Moderation:    moderation.NewService(db, clock),
 		Notifications: notification.NewService(db, clock, dependencies.Logger, dependencies.Push),
 		Repairs:       repair.NewService(db, clock),
 		Uploads:       uploads,

@@ -14,6 +14,7 @@ import (
 	"pitkaki/server/internal/content"
 	"pitkaki/server/internal/contract"
 	"pitkaki/server/internal/identity"
+	"pitkaki/server/internal/moderation"
 	"pitkaki/server/internal/notification"
 	"pitkaki/server/internal/openapi"
 	"pitkaki/server/internal/repair"
@@ -28,6 +29,7 @@ type Services struct {
 	Chat          *chat.Service
 	Content       *content.Service
 	Identity      *identity.Service
+	Moderation    *moderation.Service
 	Notifications *notification.Service
 	Repairs       *repair.Service
 	Uploads       *upload.Service
@@ -46,7 +48,6 @@ type Options struct {
 }
 
 type handlers struct {
-	openapi.StrictServerInterface
 	Services
 	providers openapi.Providers
 	database  Pinger

@@ -13,6 +13,7 @@ import (
 	"pitkaki/server/internal/database"
 	"pitkaki/server/internal/event"
 	"pitkaki/server/internal/model"
+	"pitkaki/server/internal/moderation"
 	"pitkaki/server/internal/notification"
 )
 
@@ -44,6 +45,9 @@ func (service *Service) CreateQuote(
 		}
 		now := service.clock.Now()
 		if err := requireOpen(request, now); err != nil {
+			return err
+		}
+		if err := moderation.RequireUnblocked(tx, actor, request.MotoristID, actor.WorkshopID); err != nil {
 			return err
 		}
 		if err := validateQuoteInput(input, now); err != nil {

@@ -95,12 +95,14 @@ func (service *Service) ListOpenRequests(
 	return service.findRequestPage(ctx, actor, now, pageRequest, whereAwaitingQuote(actor, now))
 }
 
-// whereAwaitingQuote keeps the open requests in the workshop's areas for which it holds no valid pending quote.
+// whereAwaitingQuote keeps the open requests in the workshop's areas for which it holds no valid
+// pending quote, and whose motorist is not party to a block with it.
 func whereAwaitingQuote(actor model.Actor, now time.Time) func(*gorm.DB) *gorm.DB {
 	return func(query *gorm.DB) *gorm.DB {
 		return query.Where(openRequestCondition, now).
 			Where("requests.area = ANY(CAST((SELECT array_append(areas, ?) FROM workshops WHERE id = ?) AS text[]))",
 				catalog.AnywhereID, actor.WorkshopID).
+			Where("requests.motorist_id NOT IN (SELECT motorist_id FROM blocks WHERE workshop_id = ?)", actor.WorkshopID).
 			Where(`NOT EXISTS (SELECT FROM quotes WHERE quotes.request_id = requests.id
 				AND quotes.workshop_id = ? AND quotes.status = 'pending' AND quotes.valid_until >= ?)`,
 				actor.WorkshopID, calendar.ToDate(now))

@@ -36,6 +36,7 @@ const claimNewRequestCountsSQL = `WITH claimed AS MATERIALIZED (
 				AND requests.created_at <= @now
 				AND requests.area = ANY(array_append(workshops.areas, @anywhere))
 				AND NOT EXISTS (SELECT FROM quotes WHERE request_id = requests.id AND workshop_id = workshops.id)
+				AND NOT EXISTS (SELECT FROM blocks WHERE motorist_id = requests.motorist_id AND workshop_id = workshops.id)
 		) AS arrivals
 		WHERE workshops.approved AND arrivals.request_count > 0
 			AND (workshops.new_requests_notified_at IS NULL OR workshops.new_requests_notified_at <= @cutoff)

@@ -1,0 +1,71 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useController, useForm } from 'react-hook-form';
+import { toast } from 'sonner-native';
+import { z } from 'zod';
+
+import { FormTextField } from '@/components/forms/FormFields';
+import { Button, ChipGroup, Field, Sheet, type SheetProps, Text } from '@/design-system';
+import { useSubmit } from '@/hooks/useSubmit';
+import type { ReportInput, ReportReason } from '@/services/api/generated';
+import { LIMITS } from '@/services/api/limits.generated';
+import { useCreateReportMutation } from '@/services/api/moderation';
+import { buildTextSchema } from '@/utils/validation';
+
+const REASONS: { value: ReportReason; label: string }[] = [
+  { value: 'spam', label: 'Spam' },
+  { value: 'abuse', label: 'Abusive or offensive' },
+  { value: 'scam', label: 'Scam or misleading' },
+  { value: 'other', label: 'Something else' },
+];
+
+const reportSchema = z.object({
+  reason: z.enum(
+    REASONS.map(({ value }) => value),
+    'Choose a reason.',
+  ),
+  details: buildTextSchema(LIMITS.ReportInput.details),
+});
+
+type Subject = Pick<ReportInput, 'subjectType' | 'subjectId'>;
+
+function ReportForm({ onSent, ...subject }: Subject & { onSent: () => void }) {
+  const [createReport] = useCreateReportMutation();
+  const form = useForm({ resolver: zodResolver(reportSchema), defaultValues: { details: '' } });
+  const reason = useController({ control: form.control, name: 'reason' });
+  const { submit, isSubmitting } = useSubmit(form, async (values) => {
+    await createReport({ reportInput: { ...subject, ...values } }).unwrap();
+    toast.success("Thanks. We'll look into it.");
+    onSent();
+  });
+
+  return (
+    <>
+      <Text color="secondary">Only Pitkaki sees your report.</Text>
+      <Field label="Reason" error={reason.fieldState.error?.message}>
+        <ChipGroup
+          wrap
+          label="Reason"
+          options={REASONS}
+          value={reason.field.value}
+          onChange={reason.field.onChange}
+        />
+      </Field>
+      <FormTextField
+        control={form.control}
+        name="details"
+        label="Details (optional)"
+        multiline
+        characterLimit={LIMITS.ReportInput.details.maxLength}
+      />
+      <Button label="Send report" isLoading={isSubmitting} onPress={submit} />
+    </>
+  );
+}
+
+export function ReportSheet({ isOpen, onClose, ...subject }: SheetProps & Subject) {
+  return (
+    <Sheet isOpen={isOpen} onClose={onClose} title={`Report this ${subject.subjectType}`}>
+      <ReportForm {...subject} onSent={onClose} />
+    </Sheet>
+  );
+}
