@@ -1,0 +1,53 @@
+import { JOB_STATUSES, type StatusLabel } from '@/components/common/statuses';
+import type { Job, Role } from '@/services/api/generated';
+import { formatDay, formatTime, getToday, toDate } from '@/utils/date';
+
+import { getExpectedReadyAt, listPendingChangeOrders } from './jobState';
+
+export function getMotoristName(job: Job): string {
+  return job.motoristName ?? 'Former customer';
+}
+
+export function getOtherPartyName(job: Job, role: Role): string {
+  return role === 'motorist' ? job.workshop.name : getMotoristName(job);
+}
+
+/** Formats the day of `instant` for the middle of a sentence: "today" or "Sat 9 Jan". */
+function formatInlineDay(instant: string): string {
+  return formatDay(toDate(instant)).replace(/^[A-Za-z]+$/, (word) => word.toLowerCase());
+}
+
+/** Formats `instant` for the middle of a sentence: "4:00 pm" today, else "tomorrow, 4:00 pm". */
+function formatInlineTime(instant: string): string {
+  const time = formatTime(instant);
+  return toDate(instant) === getToday() ? time : `${formatInlineDay(instant)}, ${time}`;
+}
+
+/** Describes the time that matters at the job's status, such as "Ready about 4:00 pm". */
+export function formatNextTime(job: Job, now = new Date()): string {
+  if (job.status === 'booked') {
+    return job.dropOffAt
+      ? `Drop-off ${formatInlineTime(job.dropOffAt)}`
+      : 'Drop-off to be arranged';
+  }
+  const expectedReadyAt = getExpectedReadyAt(job);
+  if (job.status === 'in_progress' && expectedReadyAt) {
+    const prefix = new Date(expectedReadyAt) < now ? 'Was due' : 'Ready about';
+    return `${prefix} ${formatInlineTime(expectedReadyAt)}`;
+  }
+  const movedAt = job.timeline.at(-1)?.movedAt ?? job.createdAt;
+  return job.status === 'ready'
+    ? `Ready since ${formatInlineTime(movedAt)}`
+    : `${JOB_STATUSES[job.status].label} ${formatInlineDay(movedAt)}`;
+}
+
+export const PENDING_APPROVAL_LABELS: Record<Role, StatusLabel> = {
+  motorist: { label: 'Needs your approval', tone: 'warning' },
+  workshop: { label: 'Awaiting approval', tone: 'warning' },
+};
+
+/** Returns a card's one pill. Extra work that awaits an answer outranks the status. */
+export function getJobPill(job: Job, role: Role): StatusLabel {
+  const hasPendingChangeOrder = listPendingChangeOrders(job).length > 0;
+  return hasPendingChangeOrder ? PENDING_APPROVAL_LABELS[role] : JOB_STATUSES[job.status];
+}
