@@ -17,6 +17,8 @@ export interface Conversation {
   history: History;
   /** The last sequence that the user has had on screen, whether or not the server knows yet. */
   seenSequence: number;
+  /** The last `seenSequence` that the server has acknowledged. */
+  reportedSequence: number;
   /** The last sequence that each side has read, from `message:read` events. */
   readSequences: Partial<Record<Role, number>>;
   /** When the user last opened the thread, in epoch milliseconds. */
@@ -31,9 +33,14 @@ export const emptyConversation: Conversation = {
   thread: null,
   history: emptyHistory,
   seenSequence: 0,
+  reportedSequence: 0,
   readSequences: {},
   openedAtMs: 0,
 };
+
+export function selectConversation(state: { conversations: ConversationsState }, threadId: string) {
+  return state.conversations.byThreadId[threadId] ?? emptyConversation;
+}
 
 type ThreadAction<Payload> = PayloadAction<{ threadId: string } & Payload>;
 
@@ -57,6 +64,9 @@ export const conversationsSlice = createSlice({
     threadSeen(state, { payload }: ThreadAction<{ sequence: number }>) {
       const conversation = getOrCreateConversation(state, payload.threadId);
       conversation.seenSequence = Math.max(conversation.seenSequence, payload.sequence);
+    },
+    receiptAcknowledged(state, { payload }: ThreadAction<{ sequence: number }>) {
+      getOrCreateConversation(state, payload.threadId).reportedSequence = payload.sequence;
     },
     threadRemoved(state, { payload: threadId }: PayloadAction<string>) {
       delete state.byThreadId[threadId];
@@ -95,6 +105,7 @@ export const {
   threadLoaded,
   threadOpened,
   threadSeen,
+  receiptAcknowledged,
   threadRemoved,
   latestPageLoaded,
   olderPageLoaded,

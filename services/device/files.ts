@@ -25,7 +25,11 @@ function deleteIfPresent(entry: File | Directory): void {
 }
 
 export const files: FileAdapter = {
-  createUploadPart: (uri) => Promise.resolve(new File(uri)),
+  createUploadPart(uri) {
+    const file = new File(uri);
+    // Otherwise fetch would report the missing file as a network failure, which chat retries forever.
+    return file.exists ? Promise.resolve(file) : Promise.reject(new Error(`no file at ${uri}`));
+  },
 
   async keepPhoto(uri) {
     const directory = getKeptPhotoDirectory();

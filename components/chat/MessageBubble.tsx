@@ -1,0 +1,60 @@
+import { View } from 'react-native';
+
+import { Photo } from '@/components/photos/Photo';
+import { createStyles, radii, ScalePressable, spacing, Text } from '@/design-system';
+import { useDevice } from '@/hooks/useRuntime';
+
+import type { TimelineItem } from './timeline';
+
+const PHOTO_WIDTH = 224;
+
+interface MessageBubbleProps {
+  item: TimelineItem;
+  onOpenPhoto: (uri: string) => void;
+}
+
+export function MessageBubble({ item, onOpenPhoto }: MessageBubbleProps) {
+  const styles = useStyles();
+  const { files } = useDevice();
+  const photoUri = item.photoReference ? files.getKeptPhotoUri(item.photoReference) : item.photoUrl;
+  const isUnsent = item.status === 'pending' || item.status === 'failed';
+
+  return (
+    <View
+      testID="message"
+      style={[
+        styles.bubble,
+        item.isOwnSide ? styles.own : styles.incoming,
+        isUnsent && styles.unsent,
+        photoUri !== null && { width: PHOTO_WIDTH },
+      ]}
+    >
+      {photoUri !== null && (
+        <ScalePressable aria-label="Open photo" onPress={() => onOpenPhoto(photoUri)}>
+          <Photo
+            uri={photoUri}
+            size="thumbnail"
+            label="Photo"
+            contentFit="cover"
+            style={styles.photo}
+          />
+        </ScalePressable>
+      )}
+      {item.body !== '' && (
+        <Text selectable color={item.isOwnSide ? 'inverse' : 'text'} style={styles.body}>
+          {item.body}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  bubble: { maxWidth: '82%', borderRadius: radii.bubble, overflow: 'hidden' },
+  own: { borderBottomRightRadius: radii.bubbleTail, backgroundColor: colors.text },
+  incoming: { borderBottomLeftRadius: radii.bubbleTail, backgroundColor: colors.strong },
+  unsent: { backgroundColor: colors.secondary },
+  // A fixed shape keeps the list from jumping when the photo loads.
+  photo: { width: '100%', aspectRatio: 4 / 3, backgroundColor: colors.strong },
+  body: { paddingHorizontal: 14, paddingVertical: spacing.sm + 1 },
+}));

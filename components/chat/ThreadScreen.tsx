@@ -1,0 +1,35 @@
+import { getVisibleData, QueryContent } from '@/components/common/QueryContent';
+import { Column, Header, Screen, Skeleton, SkeletonBlock } from '@/design-system';
+
+import { ThreadView } from './ThreadView';
+import { useThread } from './useThread';
+
+const SKELETON_WIDTHS = ['55%', '70%', '40%', '60%'] as const;
+
+function BubblesSkeleton() {
+  return (
+    <Column fill justify="flex-end">
+      <Skeleton>
+        {SKELETON_WIDTHS.map((width, index) => (
+          <Column key={width} align={index % 2 === 0 ? 'flex-end' : 'flex-start'}>
+            <SkeletonBlock width={width} height={41} />
+          </Column>
+        ))}
+      </Skeleton>
+    </Column>
+  );
+}
+
+export function ThreadScreen({ threadId }: { threadId: string }) {
+  const query = useThread(threadId);
+  const thread = getVisibleData(query);
+  if (thread)
+    return <ThreadView thread={thread} isOutdated={query.isError} onRefresh={query.refetch} />;
+  return (
+    <Screen header={<Header title="Chat" />}>
+      <QueryContent query={query} subject="this chat" skeleton={<BubblesSkeleton />}>
+        {() => null}
+      </QueryContent>
+    </Screen>
+  );
+}
