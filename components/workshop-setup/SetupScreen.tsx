@@ -1,5 +1,52 @@
-import { Screen, TabHeader } from '@/design-system';
+import { router } from 'expo-router';
+
+import {
+  Card,
+  Column,
+  ListRow,
+  Logo,
+  RowGroup,
+  Screen,
+  Section,
+  Text,
+  Timeline,
+  type TimelineStep,
+} from '@/design-system';
+
+const STEPS: TimelineStep[] = [
+  { label: 'Fill in your profile', state: 'current' },
+  { label: 'We check and approve it', state: 'upcoming' },
+  { label: 'Quote and win jobs', state: 'upcoming' },
+];
 
 export function SetupScreen() {
-  return <Screen header={<TabHeader title="SetupScreen" />}>{null}</Screen>;
+  return (
+    <Screen gap="lg" header={<Logo size={40} />}>
+      <Column gap="sm">
+        <Text variant="title" role="heading">
+          Bring your workshop to Pitkaki
+        </Text>
+        <Text color="secondary">Motorists describe the problem. You send a price.</Text>
+      </Column>
+      <RowGroup>
+        <ListRow
+          icon="storefront-outline"
+          title="Set up a workshop"
+          subtitle="If it's new to Pitkaki"
+          onPress={() => router.push('/setup/create')}
+        />
+        <ListRow
+          icon="people-outline"
+          title="Join with a code"
+          subtitle="If its owner invited you"
+          onPress={() => router.push('/setup/join')}
+        />
+      </RowGroup>
+      <Section title="For a new workshop">
+        <Card>
+          <Timeline steps={STEPS} />
+        </Card>
+      </Section>
+    </Screen>
+  );
 }

@@ -1,0 +1,1 @@
+export { CreateWorkshopScreen as default } from '@/components/workshop-setup/CreateWorkshopScreen';

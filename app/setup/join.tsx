@@ -1,0 +1,1 @@
+export { JoinWorkshopScreen as default } from '@/components/workshop-setup/JoinWorkshopScreen';

@@ -1,0 +1,53 @@
+import { useState } from 'react';
+
+import { ConfirmSheet } from '@/design-system';
+import { useAction } from '@/hooks/useAction';
+import { useDisclosure } from '@/hooks/useDisclosure';
+import { useUser } from '@/hooks/useUser';
+import type { StaffMember } from '@/services/api/generated';
+import { useRemoveStaffMemberMutation } from '@/services/api/workshops';
+
+import { describeDeparture } from './departure';
+
+/** Confirms, then removes a colleague or the user themselves. The screen renders `sheet`. */
+export function useStaffRemoval(staff: StaffMember[]) {
+  const userId = useUser()?.id;
+  const [removeStaffMember] = useRemoveStaffMemberMutation();
+  const [member, setMember] = useState<StaffMember>();
+  const { open, close, sheetProps } = useDisclosure();
+  const removal = useAction(async (id: string) => {
+    await removeStaffMember({ id }).unwrap();
+    close();
+  });
+
+  function confirmRemoval(nextMember: StaffMember) {
+    setMember(nextMember);
+    open();
+  }
+
+  function getWording(removedMember: StaffMember) {
+    return removedMember.id === userId
+      ? {
+          title: 'Leave this workshop?',
+          message: describeDeparture(removedMember, staff),
+          confirmLabel: 'Leave',
+        }
+      : {
+          title: `Remove ${removedMember.displayName}?`,
+          message:
+            "They lose the workshop's quotes, jobs and chats at once. Their past work stays with you.",
+          confirmLabel: 'Remove',
+        };
+  }
+
+  const sheet = member && (
+    <ConfirmSheet
+      {...sheetProps}
+      {...getWording(member)}
+      isDestructive
+      isLoading={removal.isRunning}
+      onConfirm={() => removal.run(member.id)}
+    />
+  );
+  return { confirmRemoval, sheet };
+}

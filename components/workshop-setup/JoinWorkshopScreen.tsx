@@ -1,0 +1,58 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+import { toast } from 'sonner-native';
+import { z } from 'zod';
+
+import { FormTextField } from '@/components/forms/FormFields';
+import { useNotificationPrompt } from '@/components/notifications/useNotificationPrompt';
+import { Button, Column, Header, Screen, Text } from '@/design-system';
+import { useSubmit } from '@/hooks/useSubmit';
+import { LIMITS } from '@/services/api/limits.generated';
+import { useJoinWorkshopMutation } from '@/services/api/workshops';
+import { buildTextSchema } from '@/utils/validation';
+
+const invitationSchema = z.object({
+  code: buildTextSchema(LIMITS.InvitationInput.code, 'Enter the code from the owner.'),
+});
+
+export function JoinWorkshopScreen() {
+  const [joinWorkshop] = useJoinWorkshopMutation();
+  const promptForNotifications = useNotificationPrompt();
+  const form = useForm({ resolver: zodResolver(invitationSchema), defaultValues: { code: '' } });
+  const { submit, isSubmitting } = useSubmit(form, async (invitationInput) => {
+    const workshop = await joinWorkshop({ invitationInput }).unwrap();
+    toast.success(`You've joined ${workshop.name}`);
+    promptForNotifications('workshop');
+  });
+
+  return (
+    <Screen
+      gap="xl"
+      header={<Header />}
+      footer={<Button label="Join workshop" isLoading={isSubmitting} onPress={submit} />}
+    >
+      <Column gap="sm">
+        <Text variant="title" role="heading">
+          Join your team
+        </Text>
+        <Text color="secondary">
+          Ask the workshop&apos;s owner for a code. They make one under Staff in their account.
+        </Text>
+      </Column>
+      <FormTextField
+        control={form.control}
+        name="code"
+        label="Invitation code"
+        placeholder="XXXX-XXXX-XXXX"
+        hint="Capitals, spaces and dashes don't matter."
+        isLarge
+        autoFocus
+        autoCapitalize="characters"
+        autoCorrect={false}
+        autoComplete="off"
+        returnKeyType="join"
+        onSubmitEditing={submit}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,74 @@
+import { useState } from 'react';
+import { useController } from 'react-hook-form';
+
+import { Button, FieldError, ListRow, RowGroup, Sheet } from '@/design-system';
+import { useDisclosure } from '@/hooks/useDisclosure';
+import {
+  formatOpeningPeriod,
+  formatWeekdayRange,
+  groupOpeningHours,
+  type OpeningGroup,
+  setOpeningPeriod,
+} from '@/utils/openingHours';
+
+import { OpeningPeriodEditor, USUAL_PERIOD } from './OpeningPeriodEditor';
+import type { WorkshopFormControl } from './workshopForm';
+
+const USUAL_GROUP: OpeningGroup = { weekdays: [1, 2, 3, 4, 5, 6], period: USUAL_PERIOD };
+
+export function OpeningHoursField({ control }: { control: WorkshopFormControl }) {
+  const { field, fieldState } = useController({ control, name: 'openingHours' });
+  const [editedGroup, setEditedGroup] = useState(USUAL_GROUP);
+  const sheet = useDisclosure();
+  const hasHours = field.value.length > 0;
+
+  function editGroup(group: OpeningGroup) {
+    setEditedGroup(group);
+    sheet.open();
+  }
+
+  function applyGroup(group: OpeningGroup) {
+    field.onChange(setOpeningPeriod(field.value, group));
+    sheet.close();
+  }
+
+  return (
+    <>
+      <RowGroup>
+        {hasHours ? (
+          groupOpeningHours(field.value).map((group) => (
+            <ListRow
+              key={group.weekdays[0]}
+              title={formatWeekdayRange(group.weekdays)}
+              subtitle={formatOpeningPeriod(group.period)}
+              onPress={() => editGroup(group)}
+            />
+          ))
+        ) : (
+          <ListRow
+            icon="time-outline"
+            title="Add opening hours"
+            subtitle="Optional. Motorists book drop-offs within them."
+            onPress={() => editGroup(USUAL_GROUP)}
+          />
+        )}
+      </RowGroup>
+      <FieldError message={fieldState.error?.message} />
+      {hasHours && (
+        <Button
+          isCompact
+          variant="text"
+          label="Remove opening hours"
+          onPress={() => field.onChange([])}
+        />
+      )}
+      <Sheet {...sheet.sheetProps} title="Opening hours">
+        <OpeningPeriodEditor
+          key={editedGroup.weekdays.join()}
+          initialGroup={editedGroup}
+          onApply={applyGroup}
+        />
+      </Sheet>
+    </>
+  );
+}

@@ -1,0 +1,15 @@
+import { Fact } from '@/design-system';
+import type { OpeningHours } from '@/services/api/generated';
+import { getOpeningStatus } from '@/utils/openingHours';
+
+export function OpeningStatusLabel({ openingHours }: { openingHours: OpeningHours[] }) {
+  const status = getOpeningStatus(openingHours);
+  if (!status) return null;
+  return (
+    <Fact
+      icon="time-outline"
+      label={status.label}
+      color={status.isOpen ? 'success' : 'secondary'}
+    />
+  );
+}
