@@ -35,6 +35,7 @@ module.exports = {
   },
   plugins: [
     'expo-router',
+    'expo-web-browser',
     [
       'expo-splash-screen',
       {
@@ -44,7 +45,10 @@ module.exports = {
         dark: { backgroundColor: CANVAS_DARK },
       },
     ],
-    ['expo-notifications', { icon: './assets/images/notification-icon.png', color: BRAND }],
+    [
+      'expo-notifications',
+      { icon: './assets/images/notification-icon.png', color: BRAND, defaultChannel: 'default' },
+    ],
     [
       'expo-image-picker',
       {

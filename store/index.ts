@@ -11,6 +11,8 @@ import type { Device } from '@/services/device/types';
 import { cacheReducer } from './cache';
 import { conversationsReducer, messageQueueReducer } from './chat';
 import { connectionSlice } from './connection';
+import { notificationPromptReducer } from './notificationPrompt';
+import { preferencesReducer } from './preferences';
 import { sessionReducer } from './session';
 
 export function createAppStore(device: Device, listenerMiddleware: Middleware) {
@@ -20,6 +22,8 @@ export function createAppStore(device: Device, listenerMiddleware: Middleware) {
       connection: connectionSlice.reducer,
       conversations: conversationsReducer,
       messageQueue: messageQueueReducer,
+      notificationPrompt: notificationPromptReducer,
+      preferences: preferencesReducer,
       session: sessionReducer,
     },
     middleware: (getDefaultMiddleware) =>

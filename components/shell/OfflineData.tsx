@@ -1,4 +1,5 @@
 import { REFETCH_OPTIONS } from '@/services/api/base';
+import { useArticlePagesInfiniteQuery } from '@/services/api/content';
 import { flattenPages } from '@/services/api/paging';
 import {
   useJobPagesInfiniteQuery,
@@ -32,6 +33,9 @@ export function MotoristOfflineData() {
   const openRequests = useRequestPagesInfiniteQuery({ group: 'open' }, REFETCH_OPTIONS).data;
   useRequestPagesInfiniteQuery({ group: 'active' }, REFETCH_OPTIONS);
   useRequestPagesInfiniteQuery({ group: 'closed' }, REFETCH_OPTIONS);
+  useArticlePagesInfiniteQuery('advice');
+  useArticlePagesInfiniteQuery('news');
+  useArticlePagesInfiniteQuery('qa');
   useFavouritePagesInfiniteQuery(undefined, REFETCH_OPTIONS);
   return (
     <>

@@ -4,6 +4,7 @@ import { useUser } from '@/hooks/useUser';
 import { useGetCurrentUserQuery } from '@/services/api/account';
 import { REFETCH_OPTIONS } from '@/services/api/base';
 import { useGetCatalogQuery } from '@/services/api/catalog';
+import { useListHotlinesQuery } from '@/services/api/content';
 import type { User } from '@/services/api/generated';
 
 import { useLiveUpdates } from './useLiveUpdates';
@@ -20,6 +21,7 @@ export function RootNavigator() {
   const stage = getStage(useUser());
   useGetCurrentUserQuery(undefined, { ...REFETCH_OPTIONS, skip: stage === 'signedOut' });
   useGetCatalogQuery(undefined, REFETCH_OPTIONS);
+  useListHotlinesQuery(undefined, REFETCH_OPTIONS);
   useLiveUpdates();
 
   return (

@@ -6,4 +6,6 @@ import type { LinkAdapter } from '@/services/device/links';
 export const links: LinkAdapter = {
   openUrl: (url) => Promise.resolve(toast(`A phone would open ${url}`)),
   openSettings: () => Promise.resolve(void toast('A phone would open Settings')),
+  // The page is replaced, and the return link starts the app again.
+  openAuthSession: (url) => new Promise(() => location.assign(url)),
 };

@@ -13,7 +13,10 @@ type OpenApp = (
 ) => Promise<Page>;
 
 function buildStorage(client: ApiClient | null) {
-  const entries: Record<string, string> = { apiUrl: client?.baseUrl ?? API_URL };
+  const entries: Record<string, string> = {
+    apiUrl: client?.baseUrl ?? API_URL,
+    notificationPermission: 'granted',
+  };
   if (client) {
     entries.sessionToken = client.token;
     entries['persist:session'] = JSON.stringify({
