@@ -13,3 +13,8 @@ export function formatVehicleName({ make, model }: VehicleDetails, fallback = 'V
 export function formatMileage(mileageKm: number): string {
   return `${formatInteger(mileageKm)} km`;
 }
+
+/** Formats "Toyota Corolla 2019". */
+export function formatVehicleWithYear(vehicle: VehicleDetails & { year: number | null }): string {
+  return [formatVehicleName(vehicle), vehicle.year].filter(Boolean).join(' ');
+}
