@@ -1,5 +1,10 @@
-import { Screen, TabHeader } from '@/design-system';
+import { RequestDetail } from './detail/RequestDetail';
+import { RequestLoader } from './RequestLoader';
 
-export function RequestDetailScreen(_: { id: string }) {
-  return <Screen header={<TabHeader title="RequestDetailScreen" />}>{null}</Screen>;
+export function RequestDetailScreen({ id }: { id: string }) {
+  return (
+    <RequestLoader id={id} title="Request">
+      {(request, refetch) => <RequestDetail request={request} refetchRequest={refetch} />}
+    </RequestLoader>
+  );
 }

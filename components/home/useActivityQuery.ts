@@ -1,0 +1,33 @@
+import type { QueryState } from '@/components/common/QueryContent';
+import { REFETCH_OPTIONS } from '@/services/api/base';
+import { flattenPages } from '@/services/api/paging';
+import { useJobPagesInfiniteQuery, useRequestPagesInfiniteQuery } from '@/services/api/repairs';
+
+import { type AttentionItem, listAttentionItems } from './attention';
+
+export interface Activity {
+  items: AttentionItem[];
+  hasPastJobs: boolean;
+}
+
+/** Joins the motorist's open requests and jobs into one query state. */
+export function useActivityQuery(): QueryState<Activity> {
+  const requestsQuery = useRequestPagesInfiniteQuery({ group: 'open' }, REFETCH_OPTIONS);
+  const activeJobsQuery = useJobPagesInfiniteQuery({ group: 'active' }, REFETCH_OPTIONS);
+  const closedJobsQuery = useJobPagesInfiniteQuery({ group: 'closed' }, REFETCH_OPTIONS);
+  const queries = [requestsQuery, activeJobsQuery, closedJobsQuery];
+  const failedQuery = queries.find((query) => query.isError && !query.currentData);
+
+  const closedJobs = flattenPages(closedJobsQuery.currentData);
+  const items = listAttentionItems(
+    [...flattenPages(activeJobsQuery.currentData), ...closedJobs],
+    flattenPages(requestsQuery.currentData),
+  );
+  const isLoaded = queries.every((query) => query.currentData);
+  return {
+    currentData: isLoaded ? { items, hasPastJobs: closedJobs.length > 0 } : undefined,
+    isError: failedQuery !== undefined,
+    error: failedQuery?.error,
+    refetch: () => Promise.all(queries.map((query) => query.refetch())),
+  };
+}

@@ -1,0 +1,33 @@
+import { Card, Chip, Column, Text } from '@/design-system';
+import { formatPrice } from '@/utils/price';
+
+import type { RankedQuote } from '../quotes/ranking';
+import { WorkshopLink } from '../quotes/WorkshopLink';
+
+interface ComparedQuoteCardProps {
+  quote: RankedQuote;
+  /** How much less this quote costs than the other. It is negative when it costs more. */
+  savingCents: number;
+  onChange?: () => void;
+}
+
+export function ComparedQuoteCard({ quote, savingCents, onChange }: ComparedQuoteCardProps) {
+  const isCheaper = savingCents > 0;
+  const difference = `${formatPrice(Math.abs(savingCents))} ${isCheaper ? 'less' : 'more'}`;
+  return (
+    <Card accessibilityLabel={`Quote from ${quote.workshop.name}`} style={{ flex: 1 }}>
+      <Column style={{ flexGrow: 1 }}>
+        <WorkshopLink workshop={quote.workshop} variant="button" />
+      </Column>
+      <Column>
+        <Text variant="subheading" numberOfLines={1} adjustsFontSizeToFit>
+          {formatPrice(quote.priceCents)}
+        </Text>
+        <Text variant="captionStrong" color={isCheaper ? 'success' : 'secondary'}>
+          {savingCents === 0 ? 'Same price' : difference}
+        </Text>
+      </Column>
+      {onChange && <Chip label="Change" onPress={onChange} />}
+    </Card>
+  );
+}

@@ -1,0 +1,83 @@
+import { useWindowDimensions } from 'react-native';
+
+import { getCategoryIcon } from '@/components/common/categoryIcons';
+import {
+  createStyles,
+  Field,
+  Icon,
+  playSelectionHaptic,
+  radii,
+  Row,
+  ScalePressable,
+  spacing,
+  Text,
+} from '@/design-system';
+import type { CatalogEntry } from '@/services/api/generated';
+
+const LABEL = "What's it about?";
+/** Below this width at normal text size, the longest word does not fit a third of the screen. */
+const MIN_THREE_COLUMN_WIDTH = 350;
+
+interface CategoryFieldProps {
+  categories: CatalogEntry[];
+  value: string;
+  onChange: (id: string) => void;
+  error?: string;
+}
+
+export function CategoryField({ categories, value, onChange, error }: CategoryFieldProps) {
+  const styles = useStyles();
+  const { width, fontScale } = useWindowDimensions();
+  const flexBasis = width / fontScale < MIN_THREE_COLUMN_WIDTH ? '45%' : '30%';
+  return (
+    <Field label={LABEL} error={error}>
+      <Row wrap align="stretch" role="radiogroup" aria-label={LABEL}>
+        {categories.map(({ id, name }) => {
+          const isSelected = id === value;
+          const color = isSelected ? 'inverse' : 'text';
+          return (
+            <ScalePressable
+              key={id}
+              role="radio"
+              aria-checked={isSelected}
+              onPress={() => {
+                playSelectionHaptic();
+                onChange(id);
+              }}
+              style={[styles.tile, { flexBasis }, isSelected && styles.selected]}
+            >
+              <Icon name={getCategoryIcon(id)} size={22} color={color} />
+              <Text
+                variant="captionStrong"
+                color={color}
+                align="center"
+                maxFontSizeMultiplier={1.5}
+                style={styles.label}
+              >
+                {name}
+              </Text>
+            </ScalePressable>
+          );
+        })}
+      </Row>
+    </Field>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  tile: {
+    flexGrow: 1,
+    minHeight: 78,
+    gap: spacing.xs,
+    paddingHorizontal: spacing.xs,
+    paddingVertical: spacing.sm,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.card,
+    borderWidth: 1,
+    borderColor: colors.hairline,
+    backgroundColor: colors.card,
+  },
+  selected: { borderColor: colors.text, backgroundColor: colors.text },
+  label: { lineHeight: 17 },
+}));

@@ -1,0 +1,48 @@
+import { useClientId } from '@/hooks/useClientId';
+import { useDevicePosition } from '@/hooks/useDevicePosition';
+import { useUploadPhotos } from '@/hooks/useUploadPhotos';
+import type { RepairRequest, Vehicle } from '@/services/api/generated';
+import { useCreateRequestMutation } from '@/services/api/repairs';
+import { useCreateVehicleMutation, useUpdateVehicleMutation } from '@/services/api/vehicles';
+import { isInSingapore } from '@/utils/distance';
+
+import { needsVehicleDetails, NEW_VEHICLE_ID, type PostValues } from './postValues';
+
+/** Returns a function that saves the form's vehicle and photos, then posts the request. */
+export function usePostRequest(
+  vehicles: Vehicle[],
+): (values: PostValues) => Promise<RepairRequest> {
+  const requestId = useClientId();
+  const { position } = useDevicePosition(false);
+  const uploadPhotos = useUploadPhotos();
+  const [createVehicle] = useCreateVehicleMutation();
+  const [updateVehicle] = useUpdateVehicleMutation();
+  const [createRequest] = useCreateRequestMutation();
+
+  async function saveVehicle({ vehicleId, plate, make, model }: PostValues): Promise<Vehicle> {
+    const isNew = vehicleId === NEW_VEHICLE_ID;
+    // Matching by plate finds the vehicle that an earlier, failed attempt has already added.
+    const vehicle = vehicles.find((saved) =>
+      isNew ? saved.plate === plate : saved.id === vehicleId,
+    );
+    if (!vehicle) return createVehicle({ vehicleInput: { plate, make, model } }).unwrap();
+    if (!isNew && !needsVehicleDetails(vehicle)) return vehicle;
+    const { id, source, ...savedFields } = vehicle;
+    return updateVehicle({ id, vehicleInput: { ...savedFields, make, model } }).unwrap();
+  }
+
+  return async (values) => {
+    const photoUrls = await uploadPhotos(values.photoUrls);
+    const vehicle = await saveVehicle(values);
+    const requestInput = {
+      id: requestId,
+      vehicleId: vehicle.id,
+      category: values.category,
+      description: values.description,
+      area: values.area,
+      photoUrls,
+      ...(position && isInSingapore(position) ? position : {}),
+    };
+    return createRequest({ requestInput }).unwrap();
+  };
+}
