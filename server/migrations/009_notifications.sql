@@ -23,6 +23,7 @@ CREATE INDEX notifications_mentioned_user ON notifications (mentioned_user_id) W
 CREATE INDEX notifications_user_unread ON notifications (user_id) WHERE user_id IS NOT NULL AND read_at IS NULL;
 CREATE INDEX notifications_workshop_unread ON notifications (workshop_id)
     WHERE workshop_id IS NOT NULL AND read_at IS NULL;
+CREATE INDEX notifications_thread ON notifications (subject_id) WHERE subject_type = 'thread';
 CREATE INDEX notifications_created ON notifications (created_at);
 
 -- The push outbox: one row for each notification and device.

@@ -42,6 +42,11 @@ func Create(tx *gorm.DB, notifications ...model.Notification) error {
 	events := make([]event.Event, len(notifications))
 	for index := range notifications {
 		notification := &notifications[index]
+		if notification.SubjectType == model.SubjectThread {
+			if err := deleteEarlierOfThread(tx, *notification); err != nil {
+				return err
+			}
+		}
 		notification.ID = database.NewID()
 		ids[index] = notification.ID.String()
 		events[index] = event.Event{
@@ -58,6 +63,18 @@ func Create(tx *gorm.DB, notifications ...model.Notification) error {
 		return fmt.Errorf("enqueue pushes of %d notifications: %w", len(notifications), err)
 	}
 	return event.Publish(tx, events...)
+}
+
+// deleteEarlierOfThread keeps a conversation to one row of the inbox. A row whose push is still queued stays.
+func deleteEarlierOfThread(tx *gorm.DB, latest model.Notification) error {
+	err := tx.Exec(`DELETE FROM notifications
+		WHERE subject_type = 'thread' AND subject_id = ? AND (user_id = ? OR workshop_id = ?)
+			AND (SELECT count(*) FROM push_deliveries WHERE notification_id = notifications.id AND status IN ('pending', 'sending')) = 0`,
+		latest.SubjectID, latest.UserID, latest.WorkshopID).Error
+	if err != nil {
+		return fmt.Errorf("delete earlier notifications of thread %s: %w", latest.SubjectID, err)
+	}
+	return nil
 }
 
 func getRecipientRoom(notification model.Notification) event.Room {

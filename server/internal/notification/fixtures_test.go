@@ -44,6 +44,10 @@ func buildNotification(user *testserver.Client, title string) model.Notification
 	}
 }
 
+func buildThreadNotification(user *testserver.Client, title string, threadID uuid.UUID) model.Notification {
+	return model.Notification{UserID: &user.User.ID, Kind: "message", Title: title, SubjectType: model.SubjectThread, SubjectID: &threadID}
+}
+
 func buildWorkshopNotification(workshopID uuid.UUID, kind model.NotificationKind) model.Notification {
 	return model.Notification{WorkshopID: &workshopID, Kind: kind, Title: "For all staff", SubjectType: model.SubjectOpenRequests}
 }

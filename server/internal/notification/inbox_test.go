@@ -47,6 +47,20 @@ func TestStaffInboxHoldsOwnAndWorkshopNotifications(t *testing.T) {
 	assert.Equal(t, []string{"Personal", "For all staff"}, listTitles(getInbox(t, staff[1])))
 }
 
+func TestThreadHasOneRowInEachInbox(t *testing.T) {
+	server := testserver.Start(t)
+	motorist, otherMotorist := server.CreateMotorist(t), server.CreateMotorist(t)
+	threadID := uuid.New()
+	createNotifications(t, server, buildThreadNotification(motorist, "First", threadID))
+	createNotifications(t, server, buildThreadNotification(motorist, "Other thread", uuid.New()))
+	createNotifications(t, server, buildThreadNotification(otherMotorist, "Other recipient", threadID))
+
+	createNotifications(t, server, buildThreadNotification(motorist, "Second", threadID))
+
+	assert.Equal(t, []string{"Second", "Other thread"}, listTitles(getInbox(t, motorist)))
+	assert.Equal(t, []string{"Other recipient"}, listTitles(getInbox(t, otherMotorist)))
+}
+
 func TestMarkReadSelectsByIDs(t *testing.T) {
 	server := testserver.Start(t)
 	for name, testCase := range map[string]struct {
