@@ -1,5 +1,14 @@
 import type { ReactNode } from 'react';
 
+import { PermissionSheet } from './PermissionSheet';
+import { useIncomingNotifications } from './useIncomingNotifications';
+
 export function NotificationsProvider({ children }: { children: ReactNode }) {
-  return children;
+  useIncomingNotifications();
+  return (
+    <>
+      {children}
+      <PermissionSheet />
+    </>
+  );
 }

@@ -1,0 +1,61 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
+import { Button, Platform } from 'react-native';
+
+import { createTestDevice, renderWithRuntime } from '@/test-support/runtime';
+
+import { useIdentityImport } from '../useIdentityImport';
+
+jest.mock('expo-router', () => ({ router: { push: jest.fn() } }));
+jest.mock('expo-constants', () => ({
+  executionEnvironment: 'bare',
+  expoConfig: { scheme: 'pitkaki' },
+}));
+
+function ImportButton() {
+  const { isImporting, startImport } = useIdentityImport();
+  return <Button title="Import" disabled={isImporting} onPress={startImport} />;
+}
+
+/** Runs an import whose browser ends with `returnLink`. */
+async function runImport(returnLink: string | null) {
+  jest
+    .spyOn(globalThis, 'fetch')
+    .mockImplementation(() =>
+      Promise.resolve(
+        Response.json({ url: 'https://id.test/auth', providers: { identity: true } }),
+      ),
+    );
+  const openAuthSession = jest.fn(() => Promise.resolve(returnLink));
+  const device = createTestDevice();
+  await renderWithRuntime(<ImportButton />, {
+    ...device,
+    links: { ...device.links, openAuthSession },
+  });
+  fireEvent.press(screen.getByRole('button', { name: 'Import' }));
+  await waitFor(() => expect(screen.getByRole('button', { name: 'Import' })).toBeEnabled());
+  return openAuthSession;
+}
+
+beforeEach(() => jest.clearAllMocks());
+
+test("the browser opens the server's URL and returns to the app's link", async () => {
+  const openAuthSession = await runImport(null);
+
+  expect(openAuthSession).toHaveBeenCalledWith('https://id.test/auth', 'pitkaki://identity/return');
+});
+
+test('closing the browser opens the return route without a code', async () => {
+  await runImport(null);
+
+  expect(router.push).toHaveBeenCalledWith({ pathname: '/identity/return', params: {} });
+});
+
+test('the return link opens its route, except on Android, where the router receives it', async () => {
+  await runImport('pitkaki://identity/return?code=ABC');
+
+  const expectedCall = [{ pathname: '/identity/return', params: { code: 'ABC' } }];
+  expect(jest.mocked(router.push).mock.calls).toEqual(
+    Platform.OS === 'android' ? [] : [expectedCall],
+  );
+});
