@@ -1,6 +1,8 @@
 package wire
 
 import (
+	"github.com/oapi-codegen/runtime/types"
+
 	"pitkaki/server/internal/model"
 	"pitkaki/server/internal/openapi"
 	"pitkaki/server/internal/vehicle"
@@ -13,7 +15,7 @@ func ToServiceRecord(row model.ServiceRecord) openapi.ServiceRecord {
 		VehicleID:     row.VehicleID,
 		JobID:         row.JobID,
 		WorkshopID:    row.WorkshopID,
-		Date:          *ToOptionalDate(&row.Date),
+		Date:          types.Date{Time: row.Date},
 		WorkshopName:  row.WorkshopName,
 		WorkDone:      row.WorkDone,
 		PriceCents:    row.PriceCents,
