@@ -1,5 +1,42 @@
-import { Screen, TabHeader } from '@/design-system';
+import { router } from 'expo-router';
+
+import { QueryContent } from '@/components/common/QueryContent';
+import { Button, CardsSkeleton, EmptyState, FadeInView, Header, Screen } from '@/design-system';
+import { REFETCH_OPTIONS } from '@/services/api/base';
+import { useListVehiclesQuery } from '@/services/api/vehicles';
+
+import { useToday } from './useToday';
+import { VehicleCard } from './VehicleCard';
 
 export function VehiclesScreen() {
-  return <Screen header={<TabHeader title="VehiclesScreen" />}>{null}</Screen>;
+  const query = useListVehiclesQuery(undefined, REFETCH_OPTIONS);
+  const today = useToday();
+
+  const footer = (
+    <>
+      <Button icon="add" label="Add a vehicle" onPress={() => router.push('/vehicles/new')} />
+    </>
+  );
+
+  return (
+    <Screen header={<Header title="My vehicles" />} footer={footer} onRefresh={query.refetch}>
+      <QueryContent query={query} subject="your vehicles" skeleton={<CardsSkeleton count={2} />}>
+        {({ items }) =>
+          items.length === 0 ? (
+            <EmptyState
+              icon="car-outline"
+              title="No vehicles yet"
+              message="Add one to get quotes, keep its service history and be reminded before road tax and insurance expire. The plate is enough to start."
+            />
+          ) : (
+            items.map((vehicle) => (
+              <FadeInView key={vehicle.id}>
+                <VehicleCard vehicle={vehicle} today={today} />
+              </FadeInView>
+            ))
+          )
+        }
+      </QueryContent>
+    </Screen>
+  );
 }

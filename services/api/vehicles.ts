@@ -7,7 +7,12 @@ const vehiclesApi = api
       listVehicles: { providesTags: ['Vehicles'] },
       createVehicle: { invalidatesTags: ['Vehicles'] },
       updateVehicle: { invalidatesTags: ['Vehicles'] },
-      deleteVehicle: { invalidatesTags: ['Vehicles', { type: 'Requests', id: 'list' }] },
+      deleteVehicle: { invalidatesTags: ['Vehicles', 'Requests'] },
+      createServiceRecord: { invalidatesTags: (_, __, { id }) => [{ type: 'ServiceRecords', id }] },
+      updateServiceRecord: {
+        invalidatesTags: (record) => [{ type: 'ServiceRecords', id: record?.vehicleId }],
+      },
+      deleteServiceRecord: { invalidatesTags: ['ServiceRecords'] },
     },
   })
   .injectEndpoints({
@@ -28,5 +33,10 @@ export const {
   useCreateVehicleMutation,
   useUpdateVehicleMutation,
   useDeleteVehicleMutation,
+  useLazyGetVehicleQuery,
   useServiceRecordPagesInfiniteQuery,
+  useLazyListServiceRecordsQuery,
+  useCreateServiceRecordMutation,
+  useUpdateServiceRecordMutation,
+  useDeleteServiceRecordMutation,
 } = vehiclesApi;

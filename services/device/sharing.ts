@@ -8,6 +8,8 @@ export interface SharingAdapter {
 }
 
 const A4_POINTS = { width: 595, height: 842 };
+// iOS takes page margins from this option; Android takes them from the document's @page rule.
+const MARGIN_POINTS = { top: 42, right: 42, bottom: 42, left: 42 };
 
 function createExportFile(fileName: string): File {
   const directory = new Directory(Paths.cache, 'exports');
@@ -19,7 +21,7 @@ function createExportFile(fileName: string): File {
 
 export const sharing: SharingAdapter = {
   async sharePdf(html, fileName) {
-    const printed = await Print.printToFileAsync({ html, ...A4_POINTS });
+    const printed = await Print.printToFileAsync({ html, ...A4_POINTS, margins: MARGIN_POINTS });
     const file = createExportFile(fileName);
     await new File(printed.uri).move(file);
     await Sharing.shareAsync(file.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });

@@ -1,0 +1,54 @@
+import { router } from 'expo-router';
+
+import {
+  ButtonRow,
+  Card,
+  Column,
+  IconButton,
+  PlateChip,
+  Row,
+  StatusPill,
+  Text,
+} from '@/design-system';
+import { formatDate } from '@/utils/date';
+
+import { type DueExpiry, getExpiryStatus } from './expiry';
+import { RenewButton } from './RenewButton';
+
+interface RenewalCardProps {
+  expiry: DueExpiry;
+  onRenewed?: () => void;
+  onNavigate: () => void;
+}
+
+export function RenewalCard({ expiry, onRenewed, onNavigate }: RenewalCardProps) {
+  const { vehicle, kind, date } = expiry;
+
+  function openVehicleForm() {
+    onNavigate();
+    router.push(`/vehicles/${vehicle.id}/edit`);
+  }
+
+  return (
+    <Card accessibilityLabel={`${kind.label} of ${vehicle.plate}`}>
+      <Row wrap justify="space-between">
+        <PlateChip plate={vehicle.plate} />
+        <StatusPill {...getExpiryStatus(expiry)} />
+      </Row>
+      <Row>
+        <Column fill>
+          <Text variant="cardTitle">{kind.label}</Text>
+          <Text variant="caption" color="secondary">
+            {expiry.dayCount < 0 ? 'Ended' : 'Ends'} {formatDate(date)}
+          </Text>
+        </Column>
+        <IconButton icon="calendar-outline" label="Choose another date" onPress={openVehicleForm} />
+      </Row>
+      <Text variant="captionStrong">Renewed</Text>
+      <ButtonRow>
+        <RenewButton expiry={expiry} monthCount={6} onRenewed={onRenewed} />
+        <RenewButton expiry={expiry} monthCount={12} onRenewed={onRenewed} />
+      </ButtonRow>
+    </Card>
+  );
+}
