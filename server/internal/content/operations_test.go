@@ -39,9 +39,10 @@ func runGuideSQL(t *testing.T, server *testserver.Server, headings ...string) {
 	}
 }
 
-func runGuideSQLOnWorkshop(t *testing.T, server *testserver.Server, heading string, owner *testserver.Client) {
+// runGuideSQLWithID replaces the statement's example id with id.
+func runGuideSQLWithID(t *testing.T, server *testserver.Server, heading string, id uuid.UUID) {
 	t.Helper()
-	server.ExecSQL(t, strings.ReplaceAll(readGuideSQL(t, heading), uuid.Nil.String(), owner.WorkshopID().String()))
+	server.ExecSQL(t, strings.ReplaceAll(readGuideSQL(t, heading), uuid.Nil.String(), id.String()))
 }
 
 func isApproved(t *testing.T, owner *testserver.Client) bool {
@@ -79,7 +80,7 @@ func TestGuideApprovesOnlyTheNamedWorkshop(t *testing.T) {
 	server := testserver.Start(t)
 	owner, otherOwner := server.CreateUnapprovedWorkshop(t), server.CreateUnapprovedWorkshop(t)
 
-	runGuideSQLOnWorkshop(t, server, "Approve a workshop", owner)
+	runGuideSQLWithID(t, server, "Approve a workshop", owner.WorkshopID())
 
 	assert.True(t, isApproved(t, owner))
 	assert.False(t, isApproved(t, otherOwner))
@@ -89,7 +90,7 @@ func TestGuideRevokesApproval(t *testing.T) {
 	server := testserver.Start(t)
 	owner := server.CreateWorkshop(t)
 
-	runGuideSQLOnWorkshop(t, server, "Revoke an approval", owner)
+	runGuideSQLWithID(t, server, "Revoke an approval", owner.WorkshopID())
 
 	assert.False(t, isApproved(t, owner))
 }
