@@ -1,0 +1,1 @@
+export { AccidentStepsScreen as default } from '@/components/sos/AccidentStepsScreen';
