@@ -37,7 +37,7 @@ export default defineConfig({
       reuseExistingServer: !process.env.CI,
     },
     {
-      command: `expo export dev --platform web && sirv dev/dist --single --quiet --host 127.0.0.1 --port ${WEB_PORT}`,
+      command: `expo export --platform web dev && sirv dev/dist --single --quiet --host 127.0.0.1 --port ${WEB_PORT}`,
       cwd: __dirname,
       url: WEB_URL,
       env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' },

@@ -1,0 +1,24 @@
+import { render } from '@testing-library/react-native';
+import { BackHandler, Platform } from 'react-native';
+
+import { Sheet } from '../Sheet';
+
+function pressBackButton(isOpen) {
+  const addEventListener = jest.spyOn(BackHandler, 'addEventListener').mockClear();
+  const onClose = jest.fn();
+  render(
+    <Sheet isOpen={isOpen} onClose={onClose} title="Confirm">
+      {null}
+    </Sheet>,
+  );
+  for (const [, listener] of addEventListener.mock.calls) listener();
+  return onClose;
+}
+
+test("Android's back button closes an open sheet", () => {
+  expect(pressBackButton(true)).toHaveBeenCalledTimes(Platform.OS === 'android' ? 1 : 0);
+});
+
+test('a closed sheet leaves the back button to the navigator', () => {
+  expect(pressBackButton(false)).not.toHaveBeenCalled();
+});
