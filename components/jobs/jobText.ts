@@ -1,6 +1,7 @@
 import { JOB_STATUSES, type StatusLabel } from '@/components/common/statuses';
 import type { Job, Role } from '@/services/api/generated';
 import { formatDay, formatTime, getToday, toDate } from '@/utils/date';
+import { formatVehicleName } from '@/utils/vehicle';
 
 import { getExpectedReadyAt, listPendingChangeOrders } from './jobState';
 
@@ -50,4 +51,9 @@ export const PENDING_APPROVAL_LABELS: Record<Role, StatusLabel> = {
 export function getJobPill(job: Job, role: Role): StatusLabel {
   const hasPendingChangeOrder = listPendingChangeOrders(job).length > 0;
   return hasPendingChangeOrder ? PENDING_APPROVAL_LABELS[role] : JOB_STATUSES[job.status];
+}
+
+/** Names the vehicle in a sentence. The plate is gone once its motorist deletes the account. */
+export function getPlateOrName(job: Job): string {
+  return job.vehicle.plate ?? formatVehicleName(job.vehicle);
 }

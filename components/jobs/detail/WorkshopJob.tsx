@@ -1,0 +1,59 @@
+import { router } from 'expo-router';
+
+import { Button, Card, Header, Screen, Timeline } from '@/design-system';
+import type { Job } from '@/services/api/generated';
+
+import { PendingChangeOrders } from '../extra-work/PendingChangeOrders';
+import { JobHeading } from '../JobHeading';
+import { isBeforeReady } from '../jobState';
+import { getMotoristName } from '../jobText';
+import { useNextStep } from '../next-step/useNextStep';
+import { RatingCard } from '../rating/RatingCard';
+import { CancelJobButton } from './CancelJobButton';
+import { CancellationBanner } from './CancellationBanner';
+import { MotoristContactCard } from './ContactCards';
+import { DelayButton } from './DelayButton';
+import { DropOffCard } from './DropOffCard';
+import { EstimateCard } from './EstimateCard';
+import { PriceSection } from './PriceSection';
+import { buildTimelineSteps, STATUS_TITLES } from './timelineSteps';
+import { WorkSections } from './WorkSections';
+
+export function WorkshopJob({ job, onRefresh }: { job: Job; onRefresh: () => unknown }) {
+  const nextStep = useNextStep();
+  const nextStepProps = nextStep.getButtonProps(job);
+  return (
+    <Screen
+      header={<Header title="Job" />}
+      footer={nextStepProps && <Button {...nextStepProps} />}
+      onRefresh={onRefresh}
+    >
+      <JobHeading job={job} title={STATUS_TITLES[job.status]} />
+      {job.status === 'cancelled' && <CancellationBanner job={job} />}
+      {job.rating && <RatingCard title={`Rated by ${getMotoristName(job)}`} rating={job.rating} />}
+      <PendingChangeOrders job={job} />
+      <Card>
+        <Timeline steps={buildTimelineSteps(job)} />
+      </Card>
+      {job.status === 'booked' && <DropOffCard job={job} />}
+      {job.status === 'in_progress' && (
+        <EstimateCard job={job} action={<DelayButton job={job} />} />
+      )}
+      <MotoristContactCard job={job} />
+      <PriceSection job={job}>
+        {isBeforeReady(job) && (
+          <Button
+            isCompact
+            variant="outline"
+            icon="add"
+            label="Propose extra work"
+            onPress={() => router.push(`/extra-work/${job.id}`)}
+          />
+        )}
+      </PriceSection>
+      <WorkSections job={job} />
+      {isBeforeReady(job) && <CancelJobButton job={job} />}
+      {nextStep.sheet}
+    </Screen>
+  );
+}
