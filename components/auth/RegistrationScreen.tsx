@@ -1,5 +1,56 @@
-import { Screen, TabHeader } from '@/design-system';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useController, useForm } from 'react-hook-form';
+import { z } from 'zod';
+
+import { SetupExitButton } from '@/components/account/SetupExitButton';
+import { FormTextField } from '@/components/forms/FormFields';
+import { Button, Logo, Row, Screen } from '@/design-system';
+import { useSubmit } from '@/hooks/useSubmit';
+import { useRegisterUserMutation } from '@/services/api/account';
+
+import { NAME_FIELD_PROPS, nameSchema } from './nameField';
+import { PageIntro } from './PageIntro';
+import { RoleField } from './RoleField';
+
+const registrationSchema = z.object({
+  role: z.enum(['motorist', 'workshop'], 'Choose one.'),
+  displayName: nameSchema,
+});
 
 export function RegistrationScreen() {
-  return <Screen header={<TabHeader title="RegistrationScreen" />}>{null}</Screen>;
+  const [registerUser] = useRegisterUserMutation();
+  const form = useForm({
+    resolver: zodResolver(registrationSchema),
+    defaultValues: { displayName: '' },
+  });
+  const role = useController({ control: form.control, name: 'role' });
+  const { submit, isSubmitting } = useSubmit(form, (registrationInput) =>
+    registerUser({ registrationInput }).unwrap(),
+  );
+
+  return (
+    <Screen
+      gap="lg"
+      header={
+        <Row justify="space-between">
+          <Logo size={36} />
+          <SetupExitButton />
+        </Row>
+      }
+      footer={<Button label="Get started" isLoading={isSubmitting} onPress={submit} />}
+    >
+      <PageIntro title="Welcome to Pitkaki">Two quick questions and you&apos;re in.</PageIntro>
+      <RoleField
+        value={role.field.value}
+        onChange={role.field.onChange}
+        error={role.fieldState.error?.message}
+      />
+      <FormTextField
+        {...NAME_FIELD_PROPS}
+        control={form.control}
+        name="displayName"
+        onSubmitEditing={submit}
+      />
+    </Screen>
+  );
 }

@@ -1,0 +1,1 @@
+export { EditDriverDetailsScreen as default } from '@/components/account/EditDriverDetailsScreen';

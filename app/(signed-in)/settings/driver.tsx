@@ -1,0 +1,1 @@
+export { DriverDetailsScreen as default } from '@/components/account/DriverDetailsScreen';
