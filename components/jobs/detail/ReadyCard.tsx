@@ -1,24 +1,13 @@
 import { OpeningHoursList } from '@/components/workshops/OpeningHoursList';
-import {
-  Button,
-  Card,
-  Column,
-  Divider,
-  Fact,
-  IconDisc,
-  Row,
-  Text,
-  ValueRow,
-} from '@/design-system';
+import { OpeningStatusLabel } from '@/components/workshops/OpeningStatusLabel';
+import { Button, Card, Column, Divider, IconDisc, Row, Text, ValueRow } from '@/design-system';
 import { useExternalApps } from '@/hooks/useExternalApps';
 import type { Job } from '@/services/api/generated';
-import { getOpeningStatus } from '@/utils/openingHours';
 import { formatPrice } from '@/utils/price';
 
 /** Where and when to collect the vehicle, and the most that it costs. */
 export function ReadyCard({ job }: { job: Job }) {
   const { openDirections } = useExternalApps();
-  const openingStatus = getOpeningStatus(job.workshopOpeningHours);
   return (
     <Card gap="md" accessibilityLabel="Collection details">
       <Row gap="md">
@@ -30,13 +19,7 @@ export function ReadyCard({ job }: { job: Job }) {
           <Text variant="label">{job.workshop.address}</Text>
         </Column>
       </Row>
-      {openingStatus && (
-        <Fact
-          icon="time-outline"
-          label={openingStatus.label}
-          color={openingStatus.isOpen ? 'success' : 'warning'}
-        />
-      )}
+      <OpeningStatusLabel openingHours={job.workshopOpeningHours} />
       <OpeningHoursList openingHours={job.workshopOpeningHours} />
       <Divider />
       <ValueRow isTotal label="Pay no more than" value={formatPrice(job.agreedTotalCents)} />
