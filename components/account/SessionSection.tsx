@@ -10,8 +10,13 @@ export function SessionSection() {
   const signOutOthers = useDisclosure();
   const signOut = useDisclosure();
   return (
-    <Section title="Access">
+    <Section title="Safety and access">
       <RowGroup>
+        <ListRow
+          icon="ban-outline"
+          title="Blocked"
+          onPress={() => router.push('/settings/blocked')}
+        />
         <ListRow
           icon="shield-checkmark-outline"
           title="Sign out of other devices"

@@ -13,14 +13,14 @@ export const CREDITS: LegalDocument = {
     {
       title: 'Carparks',
       paragraphs: [
-        'Contains information from HDB Carpark Information, published by the Housing & Development Board on data.gov.sg under the Singapore Open Data Licence version 1.0.',
+        'Where Nearby names HDB as its source, it contains information from HDB Carpark Information, published by the Housing & Development Board on data.gov.sg under the Singapore Open Data Licence version 1.0.',
       ],
       link: OPEN_DATA_LICENCE,
     },
     {
       title: 'Petrol stations and repair centres',
       paragraphs: [
-        'Contains data © OpenStreetMap contributors, available under the Open Database Licence (ODbL).',
+        'Locations are taken from, or checked against, data © OpenStreetMap contributors, available under the Open Database Licence (ODbL).',
       ],
       link: { label: 'OpenStreetMap copyright', url: 'https://www.openstreetmap.org/copyright' },
     },

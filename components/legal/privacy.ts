@@ -9,8 +9,8 @@ export const PRIVACY: LegalDocument = {
       title: 'What we store',
       paragraphs: [
         'Your name, your role, and your e-mail address or mobile number. For each signed-in phone, when it was last used and the token that sends it notifications.',
-        'What you add: vehicles, service history, driver details, favourites, requests, quotes, jobs, reviews, messages, photos and a workshop’s profile. We remove the location and other hidden data from every photo.',
-        'Messages are stored on our server. They are not end-to-end encrypted.',
+        'What you add: vehicles, service history, driver details, favourites, requests, quotes, jobs, reviews, messages, photos, reports, blocks and a workshop’s profile. We remove the location and other hidden data from every photo.',
+        'Messages are stored on our server. They are not end-to-end encrypted. When you report something, we read it and your report. The other side is not told.',
       ],
     },
     {
@@ -56,7 +56,7 @@ export const PRIVACY: LegalDocument = {
     {
       title: 'Deleting your account',
       paragraphs: [
-        'Choose Delete account in Account. This erases your name, contacts, vehicles, service history, driver details, favourites, messages, photos, request descriptions and review comments.',
+        'Choose Delete account in Account. This erases your name, contacts, vehicles, service history, driver details, favourites, messages, photos, reports, request descriptions and review comments.',
         'The other side keeps its past jobs, amounts and stars, with the vehicle’s make, model, year and mileage but no name or plate, and whatever it wrote itself. A workshop’s quotes, job notes and replies stay under the workshop’s name.',
       ],
     },

@@ -31,7 +31,8 @@ export const TERMS: LegalDocument = {
       title: 'What you post',
       paragraphs: [
         'Post only what is true and yours to share, and nothing unlawful or abusive. You keep the rights to your text and photos, and you let us store them and show them as the privacy policy describes.',
-        'Reviews and replies are public. We may remove content or close an account that breaks these terms.',
+        'Reviews and replies are public. You can report a message, request, review or workshop, and block someone from contacting you. A block does not cancel a booked job.',
+        'We may hide content or suspend an account that breaks these terms.',
       ],
     },
     {

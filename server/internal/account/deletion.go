@@ -10,6 +10,7 @@ import (
 	"pitkaki/server/internal/chat"
 	"pitkaki/server/internal/database"
 	"pitkaki/server/internal/model"
+	"pitkaki/server/internal/moderation"
 	"pitkaki/server/internal/notification"
 	"pitkaki/server/internal/repair"
 	"pitkaki/server/internal/upload"
@@ -71,6 +72,9 @@ func eraseIdentity(tx *gorm.DB, now time.Time, actor model.Actor) error {
 		if err := tx.Where("user_id = ?", actor.UserID).Delete(row).Error; err != nil {
 			return fmt.Errorf("delete %T of user %s: %w", row, actor.UserID, err)
 		}
+	}
+	if err := moderation.EraseUser(tx, actor.UserID); err != nil {
+		return err
 	}
 	if err := deleteSessions(tx, actor.UserID); err != nil {
 		return err

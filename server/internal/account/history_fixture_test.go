@@ -31,7 +31,8 @@ func createHistory(t *testing.T) *history {
 	server := testserver.Start(t)
 	h := &history{server: server, motorist: server.CreateMotorist(t), workshop: server.CreateWorkshop(t, fields{"phone": "8765 4321"})}
 	h.motoristData = []string{"Mei Lin", *h.motorist.User.Email, "91234567", plate, "motorist text", "103.84321", h.motorist.RegisterPushToken(t)}
-	h.workshopData = []string{"Ravi Kumar", *h.workshop.User.Email, "87654321", "workshop text", h.workshop.RegisterPushToken(t)}
+	h.workshop.Put(t, "/me", fields{"displayName": "Ah Seng"}).RequireStatus(t, http.StatusOK)
+	h.workshopData = []string{"Ah Seng", *h.workshop.User.Email, "87654321", "workshop text", h.workshop.RegisterPushToken(t)}
 	changeContact(t, server, h.motorist, phoneNumber).RequireStatus(t, http.StatusOK)
 	changeContact(t, server, h.workshop, "+6587654321").RequireStatus(t, http.StatusOK)
 	h.vehicle = h.motorist.CreateVehicle(t, fields{"plate": plate, "roadTaxExpiry": server.Clock.Now().AddDate(0, 0, 7).Format("2006-01-02")})
@@ -49,6 +50,12 @@ func createHistory(t *testing.T) *history {
 	h.thread = h.motorist.OpenThread(t, fields{"workshopId": h.workshop.WorkshopID(), "requestId": openRequest.ID})
 	h.motorist.ConnectSocket(t).SendMessage(t, h.thread.ID, "motorist text: message", fields{"photoUrl": uploadPhoto(t, h.motorist, &h.motoristData)})
 	h.workshop.ConnectSocket(t).SendMessage(t, h.thread.ID, "workshop text: message", fields{"photoUrl": uploadPhoto(t, h.workshop, &h.workshopData)})
+
+	report := fields{"subjectType": "workshop", "subjectId": h.workshop.WorkshopID(), "reason": "other", "details": "motorist text: report"}
+	h.motorist.Post(t, "/reports", report).RequireStatus(t, http.StatusCreated)
+	report = fields{"subjectType": "request", "subjectId": openRequest.ID, "reason": "other", "details": "workshop text: report"}
+	h.workshop.Post(t, "/reports", report).RequireStatus(t, http.StatusCreated)
+	testserver.Decode[openapi.Block](t, h.motorist.Post(t, "/blocks", fields{"partyId": server.CreateWorkshop(t).WorkshopID()}))
 	return h
 }
 

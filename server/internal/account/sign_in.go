@@ -43,6 +43,9 @@ func (service *Service) VerifySignInCode(ctx context.Context, typedContact, type
 		if err := tx.Raw(upsert, contact.Value, service.clock.Now()).Scan(&user).Error; err != nil {
 			return fmt.Errorf("find or create user: %w", err)
 		}
+		if user.SuspendedAt != nil {
+			return apperror.Forbidden("suspended", "This account is suspended. To appeal, use the support contact on our app store page.")
+		}
 		token, err = service.createSession(tx, user.ID)
 		return err
 	})

@@ -121,6 +121,15 @@ func TestCodeOfAnotherContactIsRefused(t *testing.T) {
 	response.RequireStatus(t, http.StatusUnauthorized)
 }
 
+func TestSuspendedUserCannotSignIn(t *testing.T) {
+	server := testserver.Start(t, withoutResendInterval)
+	server.ExecSQL(t, "UPDATE users SET suspended_at = now() WHERE id = ?", server.SignIn(t, emailAddress).User.ID)
+
+	response := verifyCode(t, server, emailAddress, requestCode(t, server, emailAddress))
+
+	assert.Equal(t, "suspended", response.RequireError(t, http.StatusForbidden).Code)
+}
+
 func TestFixedLineNumberIsRefusedBesideItsField(t *testing.T) {
 	response := postCodeRequest(t, testserver.Start(t), "6123 4567")
 

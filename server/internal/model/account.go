@@ -18,6 +18,7 @@ type User struct {
 	WorkshopJoinedAt  *time.Time
 	NotifyNewRequests bool
 	CreatedAt         time.Time
+	SuspendedAt       *time.Time
 	DeletedAt         *time.Time
 }
 
