@@ -34,7 +34,7 @@ export function buildHistoryCss(plate: string): string {
     .work { white-space: pre-wrap; }
     .source { padding: 2pt 7pt; border-radius: 9pt; background: ${colors.neutralFill}; color: ${colors.neutral}; font-size: 8pt; white-space: nowrap; }
     .workshop { background: ${colors.successFill}; color: ${colors.success}; font-weight: 600; }
-    .warranty { color: ${colors.success}; }
+    .success { color: ${colors.success}; }
     .strong { font-weight: 600; }
     .secondary { color: ${colors.secondary}; }
   `;

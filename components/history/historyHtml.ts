@@ -7,7 +7,11 @@ import { formatInteger } from '@/utils/text';
 import { formatMileage, formatVehicleName } from '@/utils/vehicle';
 
 import { buildHistoryCss } from './historyCss';
-import { formatSource, type HistoryExport } from './records';
+import { formatSource, getWarrantyMark, type HistoryExport } from './records';
+
+interface HistoryDocument extends HistoryExport {
+  exportDate: string;
+}
 
 function escapeHtml(text: string): string {
   return text.replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
@@ -36,8 +40,9 @@ function buildFigures({ records, includesPrices }: HistoryExport): string {
   ].join('');
 }
 
-function buildRow(record: ServiceRecord, includesPrices: boolean): string {
+function buildRow(record: ServiceRecord, { includesPrices, exportDate }: HistoryDocument): string {
   const { mileageKm, priceCents, warrantyUntil } = record;
+  const warranty = warrantyUntil && getWarrantyMark(warrantyUntil, exportDate);
   const price = priceCents === null ? '–' : formatPrice(priceCents);
   return `<tr>
     <td>
@@ -47,7 +52,7 @@ function buildRow(record: ServiceRecord, includesPrices: boolean): string {
     <td>
       ${buildElement('p', 'work', record.workDone)}
       ${buildElement('p', 'secondary', record.workshopName)}
-      ${buildElement('p', 'warranty', warrantyUntil && `Warranty to ${formatDate(warrantyUntil)}`)}
+      ${warranty ? buildElement('p', warranty.color, warranty.label) : ''}
     </td>
     <td>${buildElement('span', record.jobId ? 'source workshop' : 'source', formatSource(record))}</td>
     ${includesPrices ? buildElement('td', 'price strong', price) : ''}
@@ -55,7 +60,7 @@ function buildRow(record: ServiceRecord, includesPrices: boolean): string {
 }
 
 /** Returns the self-contained A4 document that the phone prints to a PDF. */
-export function buildHistoryHtml(history: HistoryExport & { exportDate: string }): string {
+export function buildHistoryHtml(history: HistoryDocument): string {
   const { vehicle, records, includesPrices } = history;
   return `<!doctype html>
 <html lang="en-SG">
@@ -83,7 +88,7 @@ export function buildHistoryHtml(history: HistoryExport & { exportDate: string }
       <th class="date">Date</th><th>Work done</th><th class="origin">Source</th>
       ${includesPrices ? '<th class="price">Price</th>' : ''}
     </tr></thead>
-    <tbody>${records.map((record) => buildRow(record, includesPrices)).join('')}</tbody>
+    <tbody>${records.map((record) => buildRow(record, history)).join('')}</tbody>
   </table>
 </body>
 </html>`;
