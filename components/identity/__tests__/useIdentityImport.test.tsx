@@ -12,6 +12,9 @@ jest.mock('expo-constants', () => ({
   expoConfig: { scheme: 'pitkaki' },
 }));
 
+// The store notifies React from a timer, which must fire inside waitFor.
+jest.useFakeTimers();
+
 function ImportButton() {
   const { isImporting, startImport } = useIdentityImport();
   return <Button title="Import" disabled={isImporting} onPress={startImport} />;
@@ -32,8 +35,8 @@ async function runImport(returnLink: string | null) {
     ...device,
     links: { ...device.links, openAuthSession },
   });
-  fireEvent.press(screen.getByRole('button', { name: 'Import' }));
-  await waitFor(() => expect(screen.getByRole('button', { name: 'Import' })).toBeEnabled());
+  fireEvent.press(screen.getByRole('button', { name: /import/i }));
+  await waitFor(() => expect(screen.getByRole('button', { name: /import/i })).toBeEnabled());
   return openAuthSession;
 }
 
