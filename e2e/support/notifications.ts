@@ -4,6 +4,7 @@ import type { NotificationPermission } from '@/services/device/notifications';
 
 interface NotificationState {
   notificationPermission?: NotificationPermission;
+  pushToken?: string;
   /** The JSON data of a push whose tap launches the app. */
   openedPush?: string;
 }

@@ -8,8 +8,9 @@ import { useIdentityImport } from '../useIdentityImport';
 
 jest.mock('expo-router', () => ({ router: { push: jest.fn() } }));
 jest.mock('expo-constants', () => ({
-  executionEnvironment: 'bare',
-  expoConfig: { scheme: 'pitkaki' },
+  ...jest.requireActual<object>('expo-constants'),
+  __esModule: true,
+  default: { executionEnvironment: 'bare', expoConfig: { scheme: 'pitkaki' } },
 }));
 
 // The store notifies React from a timer, which must fire inside waitFor.
