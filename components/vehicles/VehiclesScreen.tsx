@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 
 import { QueryContent } from '@/components/common/QueryContent';
+import { useIdentityImport } from '@/components/identity/useIdentityImport';
 import { Button, CardsSkeleton, EmptyState, FadeInView, Header, Screen } from '@/design-system';
 import { REFETCH_OPTIONS } from '@/services/api/base';
 import { useListVehiclesQuery } from '@/services/api/vehicles';
@@ -10,11 +11,22 @@ import { VehicleCard } from './VehicleCard';
 
 export function VehiclesScreen() {
   const query = useListVehiclesQuery(undefined, REFETCH_OPTIONS);
+  const identityImport = useIdentityImport();
   const today = useToday();
 
   const footer = (
     <>
       <Button icon="add" label="Add a vehicle" onPress={() => router.push('/vehicles/new')} />
+      {identityImport.isAvailable && (
+        <Button
+          isCompact
+          variant="text"
+          icon="id-card-outline"
+          label="Import from national ID"
+          isLoading={identityImport.isImporting}
+          onPress={identityImport.startImport}
+        />
+      )}
     </>
   );
 
