@@ -8,6 +8,7 @@ import { useLiveQueryOptions } from '@/hooks/useConnection';
 import type { RepairRequest } from '@/services/api/generated';
 import { useOpenRequestPagesInfiniteQuery } from '@/services/api/repairs';
 import { formatTimeOrDay } from '@/utils/date';
+import { joinParts } from '@/utils/text';
 import { formatVehicleWithYear } from '@/utils/vehicle';
 
 import { RequestFacts } from './RequestFacts';
@@ -21,12 +22,9 @@ function OpenRequestCard({ request }: { request: RepairRequest }) {
         <Column fill>
           <Text variant="cardTitle">{request.categoryName}</Text>
           <Text variant="caption" color="secondary">
-            {formatVehicleWithYear(request.vehicle)}
+            {joinParts(formatVehicleWithYear(request.vehicle), formatTimeOrDay(request.createdAt))}
           </Text>
         </Column>
-        <Text variant="caption" color="secondary">
-          {formatTimeOrDay(request.createdAt)}
-        </Text>
       </Row>
       <Text numberOfLines={2}>{request.description}</Text>
       <RequestFacts request={request} />

@@ -1,4 +1,5 @@
-import { ScrollView } from 'react-native';
+// Inside a sheet on Android, React Native's own ScrollView loses the gesture to the sheet.
+import { ScrollView } from 'react-native-gesture-handler';
 
 import { playSelectionHaptic } from '../motion/haptics';
 import { ScalePressable } from '../motion/ScalePressable';

@@ -63,10 +63,11 @@ func New(ctx context.Context, settings config.Config, dependencies Dependencies)
 	}
 	services := newServices(db, settings, dependencies)
 	router, err := httpapi.NewRouter(services, httpapi.Options{
-		Logger:         dependencies.Logger,
-		TrustedProxies: settings.TrustedProxies,
-		Database:       pool,
-		Middleware:     dependencies.Middleware,
+		Logger:          dependencies.Logger,
+		TrustedProxies:  settings.TrustedProxies,
+		WritesPerMinute: settings.WritesPerMinute,
+		Database:        pool,
+		Middleware:      dependencies.Middleware,
 		Providers: openapi.Providers{
 			Sms:      dependencies.SMS != nil,
 			Push:     dependencies.Push != nil,

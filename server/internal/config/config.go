@@ -54,6 +54,7 @@ type Config struct {
 
 	HTTPAddress     string   `env:"HTTP_ADDRESS" envDefault:":8080"`
 	TrustedProxies  []string `env:"TRUSTED_PROXIES"`
+	WritesPerMinute int      `env:"WRITES_PER_MINUTE" envDefault:"600"`
 	JWTSecret       string   `env:"JWT_SECRET,required,notEmpty"`
 	SMTPURL         string   `env:"SMTP_URL,required,notEmpty"`
 	MailFrom        string   `env:"MAIL_FROM" envDefault:"Pitkaki <no-reply@pitkaki.sg>"`

@@ -39,10 +39,11 @@ type Services struct {
 
 // Options holds what NewRouter needs beside the services.
 type Options struct {
-	Logger         *slog.Logger
-	TrustedProxies []string
-	Providers      openapi.Providers
-	Database       Pinger
+	Logger          *slog.Logger
+	TrustedProxies  []string
+	WritesPerMinute int
+	Providers       openapi.Providers
+	Database        Pinger
 	// Middleware runs before every route.
 	Middleware []gin.HandlerFunc
 }
@@ -76,7 +77,8 @@ func NewRouter(services Services, options Options) (*gin.Engine, error) {
 			HandlerErrorFunc:         writeError,
 			ResponseErrorHandlerFunc: writeError,
 		})
-	api := router.Group("/", limitRequest, authenticate(apiContract, services.Accounts), validateRequest(apiContract))
+	api := router.Group("/",
+		limitRequest, authenticate(apiContract, services.Accounts), limitWrites(options.WritesPerMinute), validateRequest(apiContract))
 	openapi.RegisterHandlersWithOptions(api, strictHandler, openapi.GinServerOptions{
 		ErrorHandler: func(c *gin.Context, err error, _ int) { writeUnreadableError(c, err) },
 	})
