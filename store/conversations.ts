@@ -42,6 +42,17 @@ export function selectConversation(state: { conversations: ConversationsState },
   return state.conversations.byThreadId[threadId] ?? emptyConversation;
 }
 
+/** Returns the newest loaded message from the side opposite `role`. */
+export function selectLastIncomingMessage(
+  state: { conversations: ConversationsState },
+  threadId: string,
+  role: Role | null | undefined,
+): Message | undefined {
+  return selectConversation(state, threadId).history.messages.findLast(
+    ({ senderRole }) => senderRole !== role,
+  );
+}
+
 type ThreadAction<Payload> = PayloadAction<{ threadId: string } & Payload>;
 
 function getOrCreateConversation(state: ConversationsState, threadId: string): Conversation {

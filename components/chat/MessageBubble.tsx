@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { Pressable } from 'react-native';
 
 import { Photo } from '@/components/photos/Photo';
 import { createStyles, radii, ScalePressable, spacing, Text } from '@/design-system';
@@ -11,16 +11,20 @@ const PHOTO_WIDTH = 224;
 interface MessageBubbleProps {
   item: TimelineItem;
   onOpenPhoto: (uri: string) => void;
+  onOpenMenu: (item: TimelineItem) => void;
 }
 
-export function MessageBubble({ item, onOpenPhoto }: MessageBubbleProps) {
+export function MessageBubble({ item, onOpenPhoto, onOpenMenu }: MessageBubbleProps) {
   const styles = useStyles();
   const { files } = useDevice();
   const photoUri = item.photoReference ? files.getKeptPhotoUri(item.photoReference) : item.photoUrl;
   const isUnsent = item.status === 'pending' || item.status === 'failed';
+  const openMenu = () => onOpenMenu(item);
 
   return (
-    <View
+    <Pressable
+      accessible={false}
+      onLongPress={openMenu}
       testID="message"
       style={[
         styles.bubble,
@@ -30,7 +34,11 @@ export function MessageBubble({ item, onOpenPhoto }: MessageBubbleProps) {
       ]}
     >
       {photoUri !== null && (
-        <ScalePressable aria-label="Open photo" onPress={() => onOpenPhoto(photoUri)}>
+        <ScalePressable
+          aria-label="Open photo"
+          onLongPress={openMenu}
+          onPress={() => onOpenPhoto(photoUri)}
+        >
           <Photo
             uri={photoUri}
             size="thumbnail"
@@ -41,11 +49,11 @@ export function MessageBubble({ item, onOpenPhoto }: MessageBubbleProps) {
         </ScalePressable>
       )}
       {item.body !== '' && (
-        <Text selectable color={item.isOwnSide ? 'inverse' : 'text'} style={styles.body}>
+        <Text color={item.isOwnSide ? 'inverse' : 'text'} style={styles.body}>
           {item.body}
         </Text>
       )}
-    </View>
+    </Pressable>
   );
 }
 

@@ -12,6 +12,7 @@ import { messageDiscarded } from '@/store/messageQueue';
 import { ThreadSyncContext } from './ChatProvider';
 import { MessageRow } from './MessageRow';
 import type { TimelineItem } from './timeline';
+import { useMessageMenu } from './useMessageMenu';
 
 const FOLLOW_NEWEST_MESSAGE = {
   startRenderingFromBottom: true,
@@ -44,6 +45,7 @@ export function MessageList({ threadId, items, listRef }: MessageListProps) {
   const [viewedPhotoUri, setViewedPhotoUri] = useState<string | null>(null);
   const [deletedClientId, setDeletedClientId] = useState<string | null>(null);
   const [showsLatestButton, setShowsLatestButton] = useState(false);
+  const messageMenu = useMessageMenu();
 
   function deleteMessage() {
     if (deletedClientId !== null) dispatch(messageDiscarded(deletedClientId));
@@ -58,7 +60,12 @@ export function MessageList({ threadId, items, listRef }: MessageListProps) {
         keyExtractor={(item) => item.key}
         getItemType={(item) => ((item.photoUrl ?? item.photoReference) ? 'photo' : 'text')}
         renderItem={({ item }) => (
-          <MessageRow item={item} onOpenPhoto={setViewedPhotoUri} onDelete={setDeletedClientId} />
+          <MessageRow
+            item={item}
+            onOpenPhoto={setViewedPhotoUri}
+            onOpenMenu={messageMenu.open}
+            onDelete={setDeletedClientId}
+          />
         )}
         maintainVisibleContentPosition={FOLLOW_NEWEST_MESSAGE}
         onStartReached={loadOlderPage.run}
@@ -91,6 +98,7 @@ export function MessageList({ threadId, items, listRef }: MessageListProps) {
       {viewedPhotoUri !== null && (
         <PhotoViewer uris={[viewedPhotoUri]} onClose={() => setViewedPhotoUri(null)} />
       )}
+      {messageMenu.sheets}
       <ConfirmSheet
         isOpen={deletedClientId !== null}
         onClose={() => setDeletedClientId(null)}

@@ -18,10 +18,11 @@ const STATUS_LABELS: Record<DeliveryStatus, { label: string; icon: IconName }> =
 interface MessageRowProps {
   item: TimelineItem;
   onOpenPhoto: (uri: string) => void;
+  onOpenMenu: (item: TimelineItem) => void;
   onDelete: (clientId: string) => void;
 }
 
-export function MessageRow({ item, onOpenPhoto, onDelete }: MessageRowProps) {
+export function MessageRow({ item, onOpenPhoto, onOpenMenu, onDelete }: MessageRowProps) {
   const status = item.status && STATUS_LABELS[item.status];
   const statusColor = item.status === 'failed' ? 'error' : 'secondary';
 
@@ -32,7 +33,7 @@ export function MessageRow({ item, onOpenPhoto, onDelete }: MessageRowProps) {
           {formatDay(item.separatorDate)}
         </Text>
       )}
-      <MessageBubble item={item} onOpenPhoto={onOpenPhoto} />
+      <MessageBubble item={item} onOpenPhoto={onOpenPhoto} onOpenMenu={onOpenMenu} />
       {(item.captionTime !== null || status) && (
         <Row style={styles.caption}>
           {item.captionTime !== null && (

@@ -1,32 +1,14 @@
 import { router } from 'expo-router';
 
-import {
-  Column,
-  Header,
-  IconButton,
-  ListRow,
-  RowGroup,
-  ScalePressable,
-  Sheet,
-  sizes,
-  Text,
-} from '@/design-system';
-import { useDisclosure } from '@/hooks/useDisclosure';
+import { Column, Header, ScalePressable, sizes, Text } from '@/design-system';
 import { useUser } from '@/hooks/useUser';
-import type { Thread } from '@/services/api/generated';
+import type { Block, Thread } from '@/services/api/generated';
 
-import { formatSubject, listThreadLinks, type ThreadLink } from './threadLabels';
+import { formatSubject, listThreadLinks } from './threadLabels';
+import { ThreadMenu } from './ThreadMenu';
 
-export function ThreadHeader({ thread }: { thread: Thread }) {
-  const links = listThreadLinks(thread, useUser()?.role);
-  const menu = useDisclosure();
-  const [firstLink] = links;
-
-  function openLink({ path }: ThreadLink) {
-    menu.close();
-    router.push(path);
-  }
-
+export function ThreadHeader({ thread, block }: { thread: Thread; block: Block | undefined }) {
+  const [link] = listThreadLinks(thread, useUser()?.role);
   const title = (
     <Column justify="center" style={{ minHeight: sizes.touchTarget }}>
       <Text variant="cardTitle" role="heading" numberOfLines={1} maxFontSizeMultiplier={1.4}>
@@ -37,27 +19,16 @@ export function ThreadHeader({ thread }: { thread: Thread }) {
       </Text>
     </Column>
   );
-  if (!firstLink) return <Header>{title}</Header>;
 
   return (
-    <>
-      <Header action={<IconButton icon="ellipsis-horizontal" label="More" onPress={menu.open} />}>
-        <ScalePressable accessibilityHint={firstLink.title} onPress={() => openLink(firstLink)}>
+    <Header action={<ThreadMenu thread={thread} block={block} />}>
+      {link ? (
+        <ScalePressable accessibilityHint={link.title} onPress={() => router.push(link.path)}>
           {title}
         </ScalePressable>
-      </Header>
-      <Sheet {...menu.sheetProps} title={thread.otherPartyName}>
-        <RowGroup>
-          {links.map((link) => (
-            <ListRow
-              key={link.path}
-              icon={link.icon}
-              title={link.title}
-              onPress={() => openLink(link)}
-            />
-          ))}
-        </RowGroup>
-      </Sheet>
-    </>
+      ) : (
+        title
+      )}
+    </Header>
   );
 }

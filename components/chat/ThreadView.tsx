@@ -2,15 +2,19 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { useRef } from 'react';
 import { View } from 'react-native';
 
+import { useBlock } from '@/components/moderation/useBlock';
 import { Banner, ScreenFooter, ScreenFrame, spacing, useGutter } from '@/design-system';
 import { useIsOffline } from '@/hooks/useConnection';
+import { useUser } from '@/hooks/useUser';
 import type { Thread } from '@/services/api/generated';
 
+import { BlockedNotice } from './BlockedNotice';
 import { Composer } from './Composer';
 import { KeyboardSpacer } from './KeyboardSpacer';
 import { MessageList } from './MessageList';
 import { ThreadHeader } from './ThreadHeader';
 import { ThreadIntro } from './ThreadIntro';
+import { getOtherPartyId } from './threadLabels';
 import type { TimelineItem } from './timeline';
 import { useTimeline } from './useTimeline';
 
@@ -23,12 +27,13 @@ interface ThreadViewProps {
 
 export function ThreadView({ thread, isOutdated, onRefresh }: ThreadViewProps) {
   const items = useTimeline(thread);
+  const block = useBlock(getOtherPartyId(thread, useUser()?.role));
   const isOffline = useIsOffline();
   const listRef = useRef<FlashListRef<TimelineItem>>(null);
   const bannerPadding = { paddingHorizontal: useGutter(), paddingBottom: spacing.md };
 
   return (
-    <ScreenFrame hidesOfflineBanner header={<ThreadHeader thread={thread} />}>
+    <ScreenFrame hidesOfflineBanner header={<ThreadHeader thread={thread} block={block} />}>
       {items.length === 0 ? (
         <ThreadIntro thread={thread} />
       ) : (
@@ -50,10 +55,14 @@ export function ThreadView({ thread, isOutdated, onRefresh }: ThreadViewProps) {
       )}
       <KeyboardSpacer />
       <ScreenFooter>
-        <Composer
-          threadId={thread.id}
-          onQueued={() => listRef.current?.scrollToEnd({ animated: false })}
-        />
+        {block ? (
+          <BlockedNotice block={block} />
+        ) : (
+          <Composer
+            threadId={thread.id}
+            onQueued={() => listRef.current?.scrollToEnd({ animated: false })}
+          />
+        )}
       </ScreenFooter>
     </ScreenFrame>
   );

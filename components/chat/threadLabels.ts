@@ -9,7 +9,12 @@ export function formatSubject({ vehicle, categoryName }: Thread): string {
   return joinParts(vehicle && (vehicle.plate ?? formatVehicleName(vehicle, '')), categoryName);
 }
 
-export interface ThreadLink {
+/** Returns the id by which the user's side blocks the other. */
+export function getOtherPartyId(thread: Thread, role: Role | null | undefined): string {
+  return role === 'motorist' ? thread.workshopId : thread.motoristId;
+}
+
+interface ThreadLink {
   title: string;
   icon: IconName;
   path: string;
@@ -45,7 +50,7 @@ interface PreviewInput {
   unsentMessage: QueuedMessage | undefined;
 }
 
-export interface Preview {
+interface Preview {
   text: string;
   prefix?: 'Failed' | 'Pending' | 'Draft' | 'You';
 }

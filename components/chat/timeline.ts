@@ -12,6 +12,8 @@ export interface TimelineItem {
   /** The same before and after the message is stored, so that its row stays mounted. */
   key: string;
   clientId: string;
+  /** Null until the server has stored the message. */
+  messageId: string | null;
   isOwnSide: boolean;
   isFromColleague: boolean;
   body: string;
@@ -57,6 +59,7 @@ export function buildTimeline(input: TimelineInput): TimelineItem[] {
   const storedItems = messages.map((message, index): TimelineItem => ({
     key: `${message.senderId}:${message.clientId}`,
     clientId: message.clientId,
+    messageId: message.id,
     isOwnSide: message.senderRole === user.role,
     isFromColleague: message.senderRole === user.role && message.senderId !== user.id,
     body: message.body,
@@ -70,6 +73,7 @@ export function buildTimeline(input: TimelineInput): TimelineItem[] {
   const queuedItems = queuedMessages.map((message, index): TimelineItem => ({
     key: `${user.id}:${message.clientId}`,
     clientId: message.clientId,
+    messageId: null,
     isOwnSide: true,
     isFromColleague: false,
     body: message.body,

@@ -5,7 +5,7 @@ import type { QueryState } from '@/components/common/QueryContent';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { useUser } from '@/hooks/useUser';
 import type { Thread } from '@/services/api/generated';
-import { selectConversation, threadOpened } from '@/store/conversations';
+import { selectConversation, selectLastIncomingMessage, threadOpened } from '@/store/conversations';
 
 import { ThreadSyncContext } from './ChatProvider';
 
@@ -14,7 +14,7 @@ export function useThread(threadId: string): QueryState<Thread> {
   const dispatch = useAppDispatch();
   const threadSync = use(ThreadSyncContext);
   const role = useUser()?.role;
-  const { thread, history } = useAppSelector((state) => selectConversation(state, threadId));
+  const thread = useAppSelector((state) => selectConversation(state, threadId).thread);
   const isOffline = useAppSelector((state) => state.connection.isOffline);
   const isSocketConnected = useAppSelector((state) => state.connection.isSocketConnected);
   const isInForeground = useAppSelector((state) => state.api.config.focused);
@@ -32,9 +32,9 @@ export function useThread(threadId: string): QueryState<Thread> {
     if (isVisible) threadSync?.syncThread(threadId).then(() => setError(undefined), setError);
   }, [threadSync, threadId, isVisible, isOffline, isSocketConnected, retryCount]);
 
-  const lastIncomingSequence = history.messages.findLast(
-    ({ senderRole }) => senderRole !== role,
-  )?.sequence;
+  const lastIncomingSequence = useAppSelector(
+    (state) => selectLastIncomingMessage(state, threadId, role)?.sequence,
+  );
   const isLoaded = thread !== null;
   useEffect(() => {
     if (isVisible && isLoaded && lastIncomingSequence)

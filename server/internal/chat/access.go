@@ -8,6 +8,7 @@ import (
 	"pitkaki/server/internal/apperror"
 	"pitkaki/server/internal/event"
 	"pitkaki/server/internal/model"
+	"pitkaki/server/internal/moderation"
 )
 
 // maxQuestionCount bounds a workshop's messages about a request until the motorist replies or it quotes.
@@ -36,11 +37,14 @@ func (service *Service) checkSend(tx *gorm.DB, actor model.Actor, thread ThreadD
 		return apperror.Conflict("recipient_deleted", "This workshop has left Pitkaki, so it can't get your message.")
 	case !thread.IsWorkshopApproved && thread.JobID == nil:
 		return apperror.Conflict("workshop_unavailable", "This workshop isn't taking messages right now.")
-	case actor.Role == model.RoleWorkshop && thread.Kind == model.ThreadKindJob && !thread.HasMotoristMessage:
-		return service.checkQuestion(tx, thread)
-	default:
-		return nil
 	}
+	if err := moderation.RequireUnblocked(tx, actor, thread.MotoristID, thread.WorkshopID); err != nil {
+		return err
+	}
+	if actor.Role == model.RoleWorkshop && thread.Kind == model.ThreadKindJob && !thread.HasMotoristMessage {
+		return service.checkQuestion(tx, thread)
+	}
+	return nil
 }
 
 // checkQuestion limits a workshop's messages in a job thread where the motorist has not written.

@@ -106,3 +106,22 @@ func TestMotoristCannotStartAThreadWithAnUnapprovedWorkshop(t *testing.T) {
 
 	chat.motorist.Post(t, "/threads", fields{"workshopId": chat.workshop.WorkshopID()}).RequireStatus(t, http.StatusNotFound)
 }
+
+func TestMotoristsBlockStopsMessagesBothWays(t *testing.T) {
+	chat := createGeneralThread(t)
+
+	chat.motorist.Post(t, "/blocks", fields{"partyId": chat.workshop.WorkshopID()}).RequireStatus(t, http.StatusCreated)
+
+	requireRefusal(t, chat.workshop.EmitMessage(t, chat.threadID, "Hello"), "blocked")
+	requireRefusal(t, chat.motorist.EmitMessage(t, chat.threadID, "Hello"), "blocked")
+}
+
+func TestWorkshopsBlockStopsNewMessagesAndKeepsTheOldOnes(t *testing.T) {
+	chat := createGeneralThread(t)
+	chat.motorist.SendMessage(t, chat.threadID, "Hello")
+
+	chat.workshop.Post(t, "/blocks", fields{"partyId": chat.motorist.User.ID}).RequireStatus(t, http.StatusCreated)
+
+	requireRefusal(t, chat.motorist.EmitMessage(t, chat.threadID, "Hello?"), "blocked")
+	assert.Len(t, chat.motorist.listMessages(t, chat.threadID, "").Items, 1)
+}

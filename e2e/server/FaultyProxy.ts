@@ -1,0 +1,49 @@
+import { once } from 'node:events';
+import net from 'node:net';
+
+/** A TCP proxy on loopback that loses responses and connections on demand. */
+export class FaultyProxy {
+  url: string;
+  /** While set, what the server sends is discarded. `dropConnections` clears it. */
+  isDiscardingResponses = false;
+  private readonly sockets = new Set<net.Socket>();
+  private readonly server = net.createServer({ noDelay: true }, (client) =>
+    this.forwardConnection(client),
+  );
+
+  constructor(private readonly targetPort: number) {}
+
+  async start() {
+    await once(this.server.listen(0, '127.0.0.1'), 'listening');
+    this.url = `http://127.0.0.1:${(this.server.address() as net.AddressInfo).port}`;
+  }
+
+  dropConnections() {
+    for (const socket of this.sockets) socket.destroy();
+    this.isDiscardingResponses = false;
+  }
+
+  stop() {
+    this.server.close();
+    this.dropConnections();
+  }
+
+  private forwardConnection(client: net.Socket) {
+    const upstream = net.connect({ host: '127.0.0.1', port: this.targetPort, noDelay: true });
+    client.pipe(upstream);
+    upstream.on('data', (chunk) => {
+      if (!this.isDiscardingResponses) client.write(chunk);
+    });
+    for (const [socket, peer] of [
+      [client, upstream],
+      [upstream, client],
+    ]) {
+      this.sockets.add(socket);
+      socket.on('error', () => peer.destroy());
+      socket.on('close', () => {
+        this.sockets.delete(socket);
+        peer.end();
+      });
+    }
+  }
+}
