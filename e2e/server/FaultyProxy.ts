@@ -4,8 +4,7 @@ import net from 'node:net';
 /** A TCP proxy on loopback that loses responses and connections on demand. */
 export class FaultyProxy {
   url: string;
-  /** While set, what the server sends is discarded. `dropConnections` clears it. */
-  isDiscardingResponses = false;
+  private trigger: { text: string; resolve: () => void } | undefined;
   private readonly sockets = new Set<net.Socket>();
   private readonly server = net.createServer({ noDelay: true }, (client) =>
     this.forwardConnection(client),
@@ -20,7 +19,11 @@ export class FaultyProxy {
 
   dropConnections() {
     for (const socket of this.sockets) socket.destroy();
-    this.isDiscardingResponses = false;
+  }
+
+  /** Resolves once the server has sent `text`, which is lost along with every connection. */
+  dropOnResponse(text: string): Promise<void> {
+    return new Promise((resolve) => (this.trigger = { text, resolve }));
   }
 
   stop() {
@@ -32,7 +35,13 @@ export class FaultyProxy {
     const upstream = net.connect({ host: '127.0.0.1', port: this.targetPort, noDelay: true });
     client.pipe(upstream);
     upstream.on('data', (chunk) => {
-      if (!this.isDiscardingResponses) client.write(chunk);
+      if (this.trigger && chunk.includes(this.trigger.text)) {
+        this.dropConnections();
+        this.trigger.resolve();
+        this.trigger = undefined;
+      } else {
+        client.write(chunk);
+      }
     });
     for (const [socket, peer] of [
       [client, upstream],

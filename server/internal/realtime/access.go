@@ -3,6 +3,7 @@ package realtime
 import (
 	"context"
 	"slices"
+	"time"
 
 	"github.com/zishang520/socket.io/servers/socket/v3"
 
@@ -12,6 +13,8 @@ import (
 	"pitkaki/server/internal/model"
 	"pitkaki/server/internal/wire"
 )
+
+const closeDelay = 2 * time.Second
 
 func (hub *Hub) authenticateSocket(client *socket.Socket, next func(*socket.ExtendedError)) {
 	ctx, cancel := context.WithTimeout(context.Background(), handlerTimeout)
@@ -75,11 +78,18 @@ func (hub *Hub) refreshAccess(ctx context.Context, client *socket.Socket) {
 	case err == nil:
 		_ = client.Emit(string(event.AccessChanged))
 	case isSignedOut(err):
-		client.Disconnect(true)
+		disconnectSignedOut(client)
 	default:
 		// Access is unknown, so the client must reconnect and be checked then.
 		client.Conn().Close(false)
 	}
+}
+
+// disconnectSignedOut removes client from its rooms at once. The transport stays open for closeDelay,
+// because closing it discards the packets that tell the client why.
+func disconnectSignedOut(client *socket.Socket) {
+	client.Disconnect(false)
+	time.AfterFunc(closeDelay, func() { client.Conn().Close(true) })
 }
 
 func isSignedOut(err error) bool {

@@ -40,7 +40,7 @@ func (hub *Hub) handleEvent(client *socket.Socket, arguments []any) {
 		ack([]any{response}, nil)
 	}
 	if isSignedOut(err) {
-		client.Disconnect(true)
+		disconnectSignedOut(client)
 	}
 }
 
