@@ -32,8 +32,8 @@ export function WorkshopFormScreen({ catalog, workshop, ...props }: WorkshopForm
     resetOptions: { keepDirtyValues: true, keepErrors: true },
   });
   const { control } = form;
-  const { dirtyFields, errors } = useFormState({ control });
-  const leaveGuard = useLeaveGuard(Object.keys(dirtyFields).length > 0);
+  const { isDirty, errors } = useFormState({ control });
+  const leaveGuard = useLeaveGuard(isDirty);
   const { submit, isSubmitting } = useSubmit(form, async (workshopInput) => {
     await saveOwnWorkshop({ workshopInput }).unwrap();
     leaveGuard.allowLeaving();
