@@ -103,3 +103,16 @@ test('a profile shows the track record and the reply to a review', async ({ open
     getText(getSheet(page, 'How we count'), /no more than the first quote/),
   ).toBeVisible();
 });
+
+test('a motorist blocks a workshop from its profile', async ({ openApp }) => {
+  const [motorist, workshop] = await Promise.all([createMotorist(), createWorkshop()]);
+  const page = await openApp(motorist, `/workshops/${workshop.user.workshopId}`);
+
+  await getButton(page, 'More options').click();
+  await getButton(page, 'Block this workshop').click();
+  await getButton(page, 'Block').click();
+
+  await expect(getSheet(page)).toHaveCount(0);
+  await getButton(page, 'More options').click();
+  await expect(getButton(page, 'Unblock this workshop')).toBeVisible();
+});

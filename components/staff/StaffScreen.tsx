@@ -8,7 +8,6 @@ import {
   RowGroup,
   Screen,
   Section,
-  StatusPill,
   Text,
 } from '@/design-system';
 import { useUser } from '@/hooks/useUser';
@@ -16,7 +15,7 @@ import { REFETCH_OPTIONS } from '@/services/api/base';
 import type { StaffMember } from '@/services/api/generated';
 import { useListStaffQuery } from '@/services/api/workshops';
 import { formatDate, toDate } from '@/utils/date';
-import { formatCount } from '@/utils/text';
+import { formatCount, joinParts } from '@/utils/text';
 
 import { InviteButton } from './InviteButton';
 import { useStaffRemoval } from './useStaffRemoval';
@@ -29,9 +28,8 @@ export function StaffScreen() {
   const isOwner = currentMember?.isOwner === true;
   const { confirmRemoval, sheet } = useStaffRemoval(staff);
 
-  function renderTrailing(member: StaffMember) {
-    if (member.isOwner) return <StatusPill label="Owner" tone="neutral" />;
-    if (!isOwner) return null;
+  function renderRemoveButton(member: StaffMember) {
+    if (!isOwner || member.isOwner) return null;
     return (
       <IconButton
         icon="person-remove-outline"
@@ -60,8 +58,11 @@ export function StaffScreen() {
                   key={member.id}
                   leading={<Avatar name={member.displayName} size={40} />}
                   title={member.id === userId ? `${member.displayName} (you)` : member.displayName}
-                  subtitle={`Joined ${formatDate(toDate(member.joinedAt))}`}
-                  trailing={renderTrailing(member)}
+                  subtitle={joinParts(
+                    member.isOwner && 'Owner',
+                    `Since ${formatDate(toDate(member.joinedAt))}`,
+                  )}
+                  trailing={renderRemoveButton(member)}
                 />
               ))}
             </RowGroup>

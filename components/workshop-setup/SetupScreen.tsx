@@ -26,7 +26,9 @@ export function SetupScreen() {
         <Text variant="title" role="heading">
           Bring your workshop to Pitkaki
         </Text>
-        <Text color="secondary">Motorists describe the problem. You send a price.</Text>
+        <Text color="secondary">
+          Motorists across Singapore describe the problem. You send a price, and they book.
+        </Text>
       </Column>
       <RowGroup>
         <ListRow

@@ -3,7 +3,7 @@ import type { Area } from '@/services/api/generated';
 const MAX_NAMED_PLACES = 3;
 
 export function groupAreasByRegion(areas: Area[]) {
-  const regions = [...new Set(areas.map(({ region }) => region))];
+  const regions = [...new Set(areas.map(({ region }) => region))].sort();
   return regions.map((region) => ({
     region,
     areas: areas.filter((area) => area.region === region),

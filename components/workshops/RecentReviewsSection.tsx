@@ -8,7 +8,7 @@ import { formatCount } from '@/utils/text';
 import { NoReviewsState } from './NoReviewsState';
 import { RatingSummary } from './RatingSummary';
 import { ReviewCard } from './ReviewCard';
-import { useReviewReply } from './useReviewReply';
+import { useReviewActions } from './useReviewActions';
 
 interface RecentReviewsSectionProps {
   workshop: Workshop;
@@ -16,7 +16,7 @@ interface RecentReviewsSectionProps {
 }
 
 export function RecentReviewsSection({ workshop, query }: RecentReviewsSectionProps) {
-  const { onReply, sheet } = useReviewReply(workshop.id);
+  const { handlers, sheets } = useReviewActions(workshop.id);
   return (
     <Section title="Reviews">
       <RatingSummary workshop={workshop} />
@@ -25,7 +25,7 @@ export function RecentReviewsSection({ workshop, query }: RecentReviewsSectionPr
           <>
             {items.length === 0 && <NoReviewsState />}
             {items.map((review) => (
-              <ReviewCard key={review.id} review={review} onReply={onReply} />
+              <ReviewCard key={review.id} review={review} {...handlers} />
             ))}
             {nextCursor !== null && (
               <Button
@@ -37,7 +37,7 @@ export function RecentReviewsSection({ workshop, query }: RecentReviewsSectionPr
           </>
         )}
       </QueryContent>
-      {sheet}
+      {sheets}
     </Section>
   );
 }

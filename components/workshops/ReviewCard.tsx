@@ -4,6 +4,7 @@ import {
   Card,
   Column,
   createStyles,
+  IconButton,
   Row,
   spacing,
   Stars,
@@ -17,13 +18,14 @@ interface ReviewCardProps {
   review: Review;
   /** Given only to the reviewed workshop's own staff. */
   onReply?: (review: Review) => void;
+  onReport: (review: Review) => void;
 }
 
 export function getReviewerName(review: Review): string {
   return review.firstName ?? 'A motorist';
 }
 
-export function ReviewCard({ review, onReply }: ReviewCardProps) {
+export function ReviewCard({ review, onReply, onReport }: ReviewCardProps) {
   const styles = useStyles();
   const name = getReviewerName(review);
   return (
@@ -36,6 +38,13 @@ export function ReviewCard({ review, onReply }: ReviewCardProps) {
             {joinParts(review.vehicleModel, review.categoryName)}
           </Text>
         </Column>
+        <IconButton
+          variant="plain"
+          icon="flag-outline"
+          color="secondary"
+          label={`Report the review by ${name}`}
+          onPress={() => onReport(review)}
+        />
       </Row>
       <Row wrap>
         <Stars value={review.stars} size={14} />

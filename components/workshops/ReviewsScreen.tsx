@@ -6,22 +6,22 @@ import { useGetWorkshopQuery, useReviewPagesInfiniteQuery } from '@/services/api
 import { NoReviewsState } from './NoReviewsState';
 import { RatingSummary } from './RatingSummary';
 import { ReviewCard } from './ReviewCard';
-import { useReviewReply } from './useReviewReply';
+import { useReviewActions } from './useReviewActions';
 
 export function ReviewsScreen({ workshopId }: { workshopId: string }) {
   const { currentData: workshop } = useGetWorkshopQuery({ id: workshopId }, REFETCH_OPTIONS);
   const query = useReviewPagesInfiniteQuery(workshopId, REFETCH_OPTIONS);
-  const { onReply, sheet } = useReviewReply(workshopId);
+  const { handlers, sheets } = useReviewActions(workshopId);
   return (
     <ScreenFrame header={<Header title="Reviews" />}>
       <PagedList
         query={query}
         subject="the reviews"
         header={workshop && <RatingSummary workshop={workshop} />}
-        renderItem={(review) => <ReviewCard review={review} onReply={onReply} />}
+        renderItem={(review) => <ReviewCard review={review} {...handlers} />}
         emptyState={<NoReviewsState />}
       />
-      {sheet}
+      {sheets}
     </ScreenFrame>
   );
 }

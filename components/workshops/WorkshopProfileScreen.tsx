@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 
 import { getVisibleData, QueryContent } from '@/components/common/QueryContent';
 import { ApprovalBanner } from '@/components/workshop-setup/ApprovalBanner';
-import { Banner, Header, IconButton, Screen } from '@/design-system';
+import { Banner, Header, IconButton, Row, Screen } from '@/design-system';
 import { useUser } from '@/hooks/useUser';
 import { REFETCH_OPTIONS } from '@/services/api/base';
 import { useGetWorkshopQuery, useListReviewsQuery } from '@/services/api/workshops';
@@ -14,6 +14,7 @@ import { ProfileHeading } from './ProfileHeading';
 import { RecentReviewsSection } from './RecentReviewsSection';
 import { ServicesSection } from './ServicesSection';
 import { TrackRecordSection } from './TrackRecordSection';
+import { WorkshopMenu } from './WorkshopMenu';
 
 const RECENT_REVIEW_COUNT = 3;
 
@@ -35,12 +36,17 @@ export function WorkshopProfileScreen({ workshopId }: { workshopId: string }) {
       onPress={() => router.push('/workshop/edit')}
     />
   ) : (
-    canContact && <FavouriteButton workshop={visibleWorkshop} />
+    canContact && (
+      <Row>
+        <FavouriteButton workshop={visibleWorkshop} />
+        <WorkshopMenu workshop={visibleWorkshop} />
+      </Row>
+    )
   );
 
   return (
     <Screen
-      header={<Header title={isOwn ? 'Your profile' : 'Workshop'} action={action} />}
+      header={<Header title={isOwn ? 'Your profile' : undefined} action={action} />}
       footer={canContact && <ContactButtons workshop={visibleWorkshop} />}
       onRefresh={() => Promise.all([query.refetch(), reviewsQuery.refetch()])}
     >

@@ -22,14 +22,14 @@ const workshopsApi = api
       removeStaffMember: { invalidatesTags: ['Staff', 'User'] },
       replyToReview: { invalidatesTags: ['Reviews'] },
       addFavourite: {
-        invalidatesTags: ['Favourites'],
+        invalidatesTags: (_, __, { workshopId: id }) => ['Favourites', { type: 'Workshops', id }],
         async onQueryStarted({ workshopId }, { dispatch, queryFulfilled }) {
           const patch = dispatch(patchFavourite(workshopId, true));
           await queryFulfilled.catch(patch.undo);
         },
       },
       removeFavourite: {
-        invalidatesTags: ['Favourites'],
+        invalidatesTags: (_, __, { workshopId: id }) => ['Favourites', { type: 'Workshops', id }],
         async onQueryStarted({ workshopId }, { dispatch, queryFulfilled }) {
           const patch = dispatch(patchFavourite(workshopId, false));
           await queryFulfilled.catch(patch.undo);

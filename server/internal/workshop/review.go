@@ -29,8 +29,9 @@ type Review struct {
 	RepliedAt    *time.Time
 }
 
+// A name in Chinese characters has no spaces, so its first character stands for its first word.
 const reviewColumns = `ratings.id, ratings.stars, ratings.comment, ratings.created_at, ratings.reply, ratings.replied_at,
-	substring(users.display_name FROM '[^[:space:],\u00A0\u3000]+') AS first_name,
+	substring(users.display_name FROM '[\u3400-\u9FFF]|[^[:space:],\u00A0\u3000\u3400-\u9FFF]+') AS first_name,
 	nullif(concat_ws(' ', requests.vehicle_make, requests.vehicle_model), '') AS vehicle_model,
 	requests.category`
 

@@ -44,6 +44,18 @@ func TestReviewGivesFirstNameAndVehicleModelOnly(t *testing.T) {
 	}, review)
 }
 
+func TestReviewNeverGivesTheFullName(t *testing.T) {
+	server := testserver.Start(t)
+	owner := server.CreateWorkshop(t)
+	createReview(t, server, owner, 4)
+
+	for displayName, expectedName := range map[string]string{"陈美玲": "陈", "Tan, Mei Lin": "Tan", "Zoë\u00a0Lim": "Zoë"} {
+		server.ExecSQL(t, "UPDATE users SET display_name = ?", displayName)
+
+		assert.Equal(t, &expectedName, listReviews(t, owner, owner.WorkshopID(), "").Items[0].FirstName)
+	}
+}
+
 func TestReviewOfDeletedAccountHasNoName(t *testing.T) {
 	server := testserver.Start(t)
 	owner := server.CreateWorkshop(t)
