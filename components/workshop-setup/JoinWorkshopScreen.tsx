@@ -3,9 +3,10 @@ import { useForm } from 'react-hook-form';
 import { toast } from 'sonner-native';
 import { z } from 'zod';
 
+import { PageIntro } from '@/components/auth/PageIntro';
 import { FormTextField } from '@/components/forms/FormFields';
 import { useNotificationPrompt } from '@/components/notifications/useNotificationPrompt';
-import { Button, Column, Header, Screen, Text } from '@/design-system';
+import { Button, Header, Screen } from '@/design-system';
 import { useSubmit } from '@/hooks/useSubmit';
 import { LIMITS } from '@/services/api/limits.generated';
 import { useJoinWorkshopMutation } from '@/services/api/workshops';
@@ -27,18 +28,13 @@ export function JoinWorkshopScreen() {
 
   return (
     <Screen
-      gap="xl"
+      gap="lg"
       header={<Header />}
       footer={<Button label="Join workshop" isLoading={isSubmitting} onPress={submit} />}
     >
-      <Column gap="sm">
-        <Text variant="title" role="heading">
-          Join your team
-        </Text>
-        <Text color="secondary">
-          Ask the workshop&apos;s owner for a code. They make one under Staff in their account.
-        </Text>
-      </Column>
+      <PageIntro title="Join your team">
+        Ask the workshop&apos;s owner for a code. They make one under Staff in their account.
+      </PageIntro>
       <FormTextField
         control={form.control}
         name="code"

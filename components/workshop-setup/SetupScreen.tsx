@@ -1,14 +1,15 @@
 import { router } from 'expo-router';
 
+import { SetupExitButton } from '@/components/account/SetupExitButton';
+import { PageIntro } from '@/components/auth/PageIntro';
 import {
   Card,
-  Column,
   ListRow,
   Logo,
+  Row,
   RowGroup,
   Screen,
   Section,
-  Text,
   Timeline,
   type TimelineStep,
 } from '@/design-system';
@@ -21,15 +22,18 @@ const STEPS: TimelineStep[] = [
 
 export function SetupScreen() {
   return (
-    <Screen gap="lg" header={<Logo size={40} />}>
-      <Column gap="sm">
-        <Text variant="title" role="heading">
-          Bring your workshop to Pitkaki
-        </Text>
-        <Text color="secondary">
-          Motorists across Singapore describe the problem. You send a price, and they book.
-        </Text>
-      </Column>
+    <Screen
+      gap="lg"
+      header={
+        <Row justify="space-between">
+          <Logo size={36} />
+          <SetupExitButton />
+        </Row>
+      }
+    >
+      <PageIntro title="Bring your workshop to Pitkaki">
+        Motorists across Singapore describe the problem. You send a price, and they book.
+      </PageIntro>
       <RowGroup>
         <ListRow
           icon="storefront-outline"

@@ -1,8 +1,14 @@
 import type { Page } from '@playwright/test';
 
 import { getButton, getField, getSheet, getText } from '../support/actions';
-import { createMotorist, createUser, createWorkshop } from '../support/api';
+import {
+  createMotorist,
+  createUnapprovedWorkshop,
+  createUser,
+  createWorkshop,
+} from '../support/api';
 import { capture } from '../support/capture';
+import { API_URL } from '../support/environment';
 import { expect, test } from '../support/fixtures';
 import { createColleague, createReviewedJob } from '../support/workshops';
 
@@ -131,4 +137,20 @@ test('favourites and directory', async ({ openApp }) => {
   await getText(page, LONG_NAME).click();
   await expect(getText(page, 'No reviews yet')).toBeVisible();
   await capture(page, 'workshops-profile-new');
+});
+
+test('unapproved and unavailable', async ({ openApp }) => {
+  const owner = await createUnapprovedWorkshop(PROFILE);
+  const path = `/workshops/${owner.user.workshopId}`;
+  const ownPage = await openApp(owner, path);
+  await expect(getText(ownPage, 'Waiting for approval')).toBeVisible();
+  await capture(ownPage, 'workshops-profile-unapproved');
+
+  const page = await openApp(await createMotorist(), path);
+  await expect(page.getByRole('heading', { name: 'No longer available' })).toBeVisible();
+  await capture(page, 'workshops-profile-unavailable');
+  await page.route(`${API_URL}/workshops*`, (route) => route.fulfill({ status: 500 }));
+  await page.goto('/workshops');
+  await expect(getText(page, "Couldn't load the workshops")).toBeVisible();
+  await capture(page, 'workshops-directory-error');
 });
