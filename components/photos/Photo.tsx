@@ -19,5 +19,13 @@ export function Photo({ uri, size, label, ...imageProps }: PhotoProps) {
   const source = isUploadUrl(uri)
     ? { uri: `${apiUrl}${uri}?size=${size}`, headers: { Authorization: `Bearer ${token}` } }
     : { uri };
-  return <Image {...imageProps} source={source} recyclingKey={uri} alt={label} transition={120} />;
+  return (
+    <Image
+      {...imageProps}
+      source={source}
+      recyclingKey={uri}
+      accessibilityLabel={label}
+      transition={120}
+    />
+  );
 }

@@ -55,7 +55,14 @@ export function TabHeader({ title, overline, action }: TabHeaderProps) {
             {overline}
           </Text>
         ) : null}
-        <Text variant="title" role="heading" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+        <Text
+          variant="title"
+          role="heading"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          minimumFontScale={0.6}
+          maxFontSizeMultiplier={1.4}
+        >
           {title}
         </Text>
       </Column>

@@ -58,6 +58,8 @@ export async function restartOffline(page: Page) {
     const contentType = response.headers.get('content-type') ?? undefined;
     await route.fulfill({ contentType, body: Buffer.from(await response.arrayBuffer()) });
   });
+  // Chromium does not count a fulfilled page as loopback, and would refuse its later API calls.
+  await page.context().grantPermissions(['local-network-access']);
   await page.context().setOffline(true);
   await page.reload();
 }
