@@ -13,14 +13,19 @@ export function useLeaveGuard(hasChanges: boolean) {
   const isLeavingAllowed = useRef(false);
   const [pendingAction, setPendingAction] = useState<NavigationAction | null>(null);
 
+  function resumeAction(action: NavigationAction) {
+    // `source` defaults to this screen's key, which makes a parent stack drop a replace action.
+    navigation.dispatch({ source: undefined, ...action });
+  }
+
   usePreventRemove(hasChanges, ({ data }) => {
-    if (isLeavingAllowed.current) navigation.dispatch(data.action);
+    if (isLeavingAllowed.current) resumeAction(data.action);
     else setPendingAction(data.action);
   });
 
   function discardChanges() {
     setPendingAction(null);
-    if (pendingAction) navigation.dispatch(pendingAction);
+    if (pendingAction) resumeAction(pendingAction);
   }
 
   return {
