@@ -10,7 +10,7 @@ import { useExternalApps } from '@/hooks/useExternalApps';
 import { useDevice } from '@/hooks/useRuntime';
 import { type Coordinates, isInSingapore, SINGAPORE_CENTRE } from '@/utils/distance';
 
-const MAP_HEIGHT_RATIO = 0.4;
+const MAP_HEIGHT_RATIO = 0.46;
 const ISLAND_SPAN_KM = 42;
 const TOWN_SPAN_KM = 5;
 

@@ -30,6 +30,7 @@ export function PlaceRow({ place, isSelected, onSelect }: PlaceRowProps) {
   const styles = useStyles();
   const { openDirections } = useExternalApps();
   const distance = formatDistance(place.distanceKm);
+  const action = workshop ? `${name}, Pitkaki workshop` : `Directions to ${name}`;
 
   function openPlace() {
     onSelect();
@@ -47,18 +48,14 @@ export function PlaceRow({ place, isSelected, onSelect }: PlaceRowProps) {
           onPress={onSelect}
         />
         <ScalePressable
-          aria-label={[
-            workshop ? `${name}, Pitkaki workshop` : `Directions to ${name}`,
-            distance,
-            detail,
-          ]
-            .filter(Boolean)
-            .join(', ')}
+          aria-label={[action, distance, detail].filter(Boolean).join(', ')}
           onPress={openPlace}
           style={styles.body}
         >
           <Column fill>
-            <Text variant="label">{name}</Text>
+            <Text variant="label" numberOfLines={3}>
+              {name}
+            </Text>
             {detail && (
               <Text variant="caption" color="secondary">
                 {detail}
