@@ -1,6 +1,6 @@
 import { randomInt } from 'node:crypto';
 
-import { getButton, getField, getSheet, getText } from './support/actions';
+import { getButton, getSheet, getText } from './support/actions';
 import { createMotorist, createWorkshop } from './support/api';
 import { expect, test } from './support/fixtures';
 
@@ -28,7 +28,7 @@ test('a tap on the map, or an area, sets the location', async ({ openApp }) => {
 
   await getButton(page, 'Change location').click();
   await getButton(page, 'Choose an area').click();
-  await getField(page, 'Search areas').fill('sin ming');
+  await page.getByLabel('Search areas').fill('sin ming');
   await getButton(getSheet(page), /^Bishan/).click();
 
   await expect(getText(page, 'Near Bishan')).toBeVisible();
