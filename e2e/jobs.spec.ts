@@ -92,7 +92,7 @@ test('only approved extra work can be charged', async ({ openApp }) => {
     openApp(workshop, path),
   ]);
 
-  await getButton(workshopPage, 'Propose extra work').click();
+  await getButton(workshopPage, /^Propose extra work/).click();
   await getField(workshopPage, "The work, and why it's needed").fill('Replace brake fluid');
   await getField(workshopPage, 'Extra price, including any GST').fill('80');
   await getButton(workshopPage, 'Add photo').click();
@@ -126,6 +126,19 @@ test('only approved extra work can be charged', async ({ openApp }) => {
     finalPriceCents: 33_000,
     workDone: 'Brakes; Replace brake fluid',
   });
+});
+
+test('the motorist reaches the workshop from the job', async ({ openApp }) => {
+  const { motorist, job, path } = await arrangeJob();
+  const page = await openApp(motorist, path);
+
+  await getButton(page, 'Chat with Sin Ming Motor Works').click();
+  await expect(page).toHaveURL(/\/chats\/./);
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Call Sin Ming Motor Works').click();
+  await expectOpenedUrl(page, 'tel:+6564521234');
+  await getButton(page, 'Sin Ming Motor Works, view profile').click();
+  await expect(page).toHaveURL(`/workshops/${job.workshopId}`);
 });
 
 test('the workshop withdraws extra work', async ({ openApp }) => {

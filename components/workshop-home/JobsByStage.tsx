@@ -18,7 +18,7 @@ import {
 } from '@/design-system';
 import type { Job, JobStatus } from '@/services/api/generated';
 import { formatPrice } from '@/utils/price';
-import { formatCount, joinParts } from '@/utils/text';
+import { formatCount } from '@/utils/text';
 import { formatVehicleName } from '@/utils/vehicle';
 
 const MAX_TILE_COUNT = 4;
@@ -71,8 +71,9 @@ function JobTile({ job }: { job: Job }) {
           {formatVehicleName(job.vehicle)}
         </Text>
         <Text variant="caption" color="secondary">
-          {joinParts(job.categoryName, formatPrice(job.agreedTotalCents))}
+          {job.categoryName}
         </Text>
+        <Text variant="captionStrong">{formatPrice(job.agreedTotalCents)}</Text>
         {listPendingChangeOrders(job).length > 0 && (
           <Text variant="captionStrong" color={pendingApproval.tone}>
             {pendingApproval.label}

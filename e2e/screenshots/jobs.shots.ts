@@ -29,7 +29,9 @@ async function captureSheet(page: Page, buttonLabel: string | RegExp, name: stri
 }
 
 async function captureEnd(page: Page, name: string) {
-  await page.getByRole('heading', { name: 'The quote' }).evaluate((node) => node.scrollIntoView());
+  await page
+    .getByRole('heading', { name: 'The problem' })
+    .evaluate((node) => node.scrollIntoView());
   await capture(page, name);
 }
 
@@ -76,7 +78,7 @@ test("a workshop's job", async ({ openApp }) => {
   await expect(getButton(page, 'Change the new time')).toBeVisible();
   await capture(page, 'jobs-workshop-delayed');
 
-  await getButton(page, 'Propose extra work').click();
+  await getButton(page, /^Propose extra work/).click();
   await getField(page, "The work, and why it's needed").fill(BRAKE_FLUID.description);
   await getField(page, 'Extra price, including any GST').fill('80');
   await capture(page, 'jobs-extra-work-form');

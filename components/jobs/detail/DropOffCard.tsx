@@ -3,9 +3,11 @@ import { useDisclosure } from '@/hooks/useDisclosure';
 import type { Job } from '@/services/api/generated';
 import { formatDayAndTime } from '@/utils/date';
 
+import { useRole } from '../useRole';
 import { DropOffForm } from './DropOffForm';
 
 export function DropOffCard({ job }: { job: Job }) {
+  const role = useRole();
   const sheet = useDisclosure();
   const timeLabel = job.dropOffAt ? formatDayAndTime(job.dropOffAt) : 'Arrange in chat';
   const actionLabel = job.dropOffAt ? 'Change' : 'Set';
@@ -15,7 +17,7 @@ export function DropOffCard({ job }: { job: Job }) {
         <ListRow
           icon="calendar-outline"
           title={timeLabel}
-          subtitle="Drop-off"
+          subtitle={role === 'motorist' ? `Drop-off at ${job.workshop.address}` : 'Drop-off'}
           trailing={
             <Text variant="captionStrong" color="brand">
               {actionLabel}

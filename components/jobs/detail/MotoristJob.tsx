@@ -24,7 +24,7 @@ export function MotoristJob({ job, onRefresh }: { job: Job; onRefresh: () => unk
   return (
     <Screen
       header={<Header title="Job" />}
-      footer={<MotoristFooter job={job} />}
+      footer={job.rating ? null : <MotoristFooter job={job} />}
       onRefresh={onRefresh}
     >
       <JobHeading job={job} title={STATUS_TITLES[job.status]} />

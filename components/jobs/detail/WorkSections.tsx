@@ -1,12 +1,12 @@
 import { PhotoGrid } from '@/components/photos/PhotoGrid';
-import { Card, Fact, Row, Section, Text } from '@/design-system';
+import { Card, Fact, Section, Text } from '@/design-system';
 import type { Job } from '@/services/api/generated';
-import { formatCount, joinParts } from '@/utils/text';
+import { joinParts } from '@/utils/text';
 import { formatMileage, formatVehicleName } from '@/utils/vehicle';
 
-/** What was done, what was asked for and what was quoted. */
+/** What was done and what was asked for. */
 export function WorkSections({ job }: { job: Job }) {
-  const { vehicle, warrantyMonths } = job;
+  const { vehicle } = job;
   const postedMileage = vehicle.mileageKm !== null && formatMileage(vehicle.mileageKm);
   return (
     <>
@@ -28,17 +28,6 @@ export function WorkSections({ job }: { job: Job }) {
             icon="car-outline"
             label={joinParts(formatVehicleName(vehicle), vehicle.year, postedMileage)}
           />
-        </Card>
-      </Section>
-      <Section title="The quote">
-        <Card>
-          {job.quoteNote ? <Text>{job.quoteNote}</Text> : null}
-          <Row wrap gap="lg">
-            <Fact icon="time-outline" label={formatCount(job.estHours, 'hour')} />
-            {warrantyMonths ? (
-              <Fact icon="shield-checkmark-outline" label={`${warrantyMonths}-month warranty`} />
-            ) : null}
-          </Row>
         </Card>
       </Section>
     </>

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 
-import { Button, Card, Header, Screen, Timeline } from '@/design-system';
+import { Button, Card, Header, ListRow, RowGroup, Screen, Timeline } from '@/design-system';
 import type { Job } from '@/services/api/generated';
 
 import { PendingChangeOrders } from '../extra-work/PendingChangeOrders';
@@ -39,19 +39,19 @@ export function WorkshopJob({ job, onRefresh }: { job: Job; onRefresh: () => unk
       {job.status === 'in_progress' && (
         <EstimateCard job={job} action={<DelayButton job={job} />} />
       )}
-      <MotoristContactCard job={job} />
-      <PriceSection job={job}>
-        {isBeforeReady(job) && (
-          <Button
-            isCompact
-            variant="outline"
+      {isBeforeReady(job) && (
+        <RowGroup>
+          <ListRow
             icon="add"
-            label="Propose extra work"
+            title="Propose extra work"
+            subtitle="Get approval before you do it."
             onPress={() => router.push(`/extra-work/${job.id}`)}
           />
-        )}
-      </PriceSection>
+        </RowGroup>
+      )}
+      <MotoristContactCard job={job} />
       <WorkSections job={job} />
+      <PriceSection job={job} />
       {isBeforeReady(job) && <CancelJobButton job={job} />}
       {nextStep.sheet}
     </Screen>

@@ -1,4 +1,4 @@
-import { Button, ConfirmSheet } from '@/design-system';
+import { Button, Card, ConfirmSheet, Text } from '@/design-system';
 import { useAction } from '@/hooks/useAction';
 import { useDisclosure } from '@/hooks/useDisclosure';
 
@@ -7,12 +7,14 @@ interface AnswerButtonProps {
   /** The confirmation sheet's title. */
   title: string;
   message: string;
+  /** The change order's description, since several can be pending. */
+  description: string;
   isDestructive?: boolean;
   sendAnswer: () => Promise<unknown>;
 }
 
 /** Settles a change order after a confirmation, since no answer can be undone. */
-export function AnswerButton({ label, sendAnswer, ...sheetProps }: AnswerButtonProps) {
+export function AnswerButton({ label, description, sendAnswer, ...sheetProps }: AnswerButtonProps) {
   const sheet = useDisclosure();
   const answer = useAction(() => sendAnswer().then(sheet.close));
   return (
@@ -29,7 +31,11 @@ export function AnswerButton({ label, sendAnswer, ...sheetProps }: AnswerButtonP
         confirmLabel={label}
         isLoading={answer.isRunning}
         onConfirm={answer.run}
-      />
+      >
+        <Card>
+          <Text variant="label">{description}</Text>
+        </Card>
+      </ConfirmSheet>
     </>
   );
 }

@@ -52,12 +52,14 @@ function PendingCard({ job, changeOrder }: { job: Job; changeOrder: ChangeOrder 
             title="Decline this extra work?"
             message={`You won't be charged for it. Your agreed total stays ${currentTotal}.`}
             isDestructive
+            description={description}
             sendAnswer={() => declineChangeOrder({ id }).unwrap()}
           />
           <AnswerButton
             label="Approve"
             title={`Approve ${price} of extra work?`}
             message={`Your agreed total goes from ${currentTotal} to ${nextTotal}. You can't undo this.`}
+            description={description}
             sendAnswer={() => approveChangeOrder({ id }).unwrap()}
           />
         </ButtonRow>
@@ -67,6 +69,7 @@ function PendingCard({ job, changeOrder }: { job: Job; changeOrder: ChangeOrder 
           title="Withdraw this extra work?"
           message={`The agreed total stays ${currentTotal}.`}
           isDestructive
+          description={description}
           sendAnswer={() => withdrawChangeOrder({ id }).unwrap()}
         />
       )}

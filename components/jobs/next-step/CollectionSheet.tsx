@@ -14,6 +14,8 @@ import { getPlateOrName } from '../jobText';
 import { buildCollectionSchema } from '../schemas';
 import { useMoveJob } from '../useMoveJob';
 
+const SAVED_FIELDS = ['finalPriceCents', 'workDone', 'mileageKm'] as const;
+
 export function CollectionSheet({ job, ...sheetProps }: SheetProps & { job: Job }) {
   const moveJob = useMoveJob();
   const form = useForm({
@@ -26,12 +28,10 @@ export function CollectionSheet({ job, ...sheetProps }: SheetProps & { job: Job 
     },
   });
   const { submit, isSubmitting } = useSubmit(form, async (values) => {
-    const { timeline } = await moveJob(job.id, { ...values, status: 'collected' });
-    if (timeline.at(-1)?.actorRole === 'motorist') {
-      toast("The motorist had already confirmed collection, so these details weren't saved.");
-    } else {
-      playSuccessHaptic();
-    }
+    const savedJob = await moveJob(job.id, { ...values, status: 'collected' });
+    // The server answers a repeated move with the job as it is, and ignores the new values.
+    if (SAVED_FIELDS.every((field) => savedJob[field] === values[field])) playSuccessHaptic();
+    else toast("This job was already marked collected, so these details weren't saved.");
     sheetProps.onClose();
   });
   const postedMileageKm = job.vehicle.mileageKm;
