@@ -94,7 +94,7 @@ func TestRetryIsSkippedAfterSignOut(t *testing.T) {
 
 func TestRetryIsSkippedAfterLeavingWorkshop(t *testing.T) {
 	server := startWithFailure(t, notification.ErrNotDelivered)
-	staff := createStaff(t, server, 2)
+	staff := createStaff(t, server)
 	staff[1].RegisterPushToken(t)
 	createNotifications(t, server, buildWorkshopNotification(staff[0].WorkshopID(), "accepted"))
 	waitForScheduledRetry(t, server, 1)

@@ -59,17 +59,12 @@ func createNotifications(t *testing.T, server *testserver.Server, rows ...model.
 	return rows
 }
 
-// createStaff returns userCount users of one new workshop.
-func createStaff(t *testing.T, server *testserver.Server, userCount int) []*testserver.Client {
+// createStaff returns the owner of a new workshop and one other member.
+func createStaff(t *testing.T, server *testserver.Server) []*testserver.Client {
 	t.Helper()
-	workshop := server.CreateWorkshop(t)
-	staff := []*testserver.Client{workshop}
-	for len(staff) < userCount {
-		member := server.CreateUser(t, openapi.RoleWorkshop, "Siti Aminah")
-		server.ExecSQL(t, "UPDATE users SET workshop_id = ? WHERE id = ?", workshop.WorkshopID(), member.User.ID)
-		staff = append(staff, member)
-	}
-	return staff
+	owner, member := server.CreateWorkshop(t), server.CreateUser(t, openapi.RoleWorkshop, "Siti Aminah")
+	server.ExecSQL(t, "UPDATE users SET workshop_id = ? WHERE id = ?", owner.WorkshopID(), member.User.ID)
+	return []*testserver.Client{owner, member}
 }
 
 func getInbox(t *testing.T, user *testserver.Client) openapi.NotificationPage {

@@ -26,7 +26,9 @@ func (service *Service) GetNotification(ctx context.Context, id uuid.UUID) (mode
 func (service *Service) ListNotifications(ctx context.Context, actor model.Actor, request database.PageRequest) (Inbox, error) {
 	db := service.db.WithContext(ctx)
 	page, err := database.FindNewestFirst(filterByRecipient(db, actor), request, "created_at", "id",
-		func(row model.Notification) database.TimeKey { return database.TimeKey{Time: row.CreatedAt, ID: row.ID} })
+		func(row model.Notification) database.TimeKey {
+			return database.TimeKey{Time: row.CreatedAt, ID: row.ID}
+		})
 	if err != nil {
 		return Inbox{}, err
 	}

@@ -39,7 +39,7 @@ func TestInboxOmitsOtherRecipientsNotifications(t *testing.T) {
 
 func TestStaffInboxHoldsOwnAndWorkshopNotifications(t *testing.T) {
 	server := testserver.Start(t)
-	staff := createStaff(t, server, 2)
+	staff := createStaff(t, server)
 
 	createNotifications(t, server, buildWorkshopNotification(staff[0].WorkshopID(), "accepted"), buildNotification(staff[1], "Personal"))
 

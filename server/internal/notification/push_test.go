@@ -42,7 +42,7 @@ func TestEachSessionWithTokenGetsOnePush(t *testing.T) {
 
 func TestWorkshopNotificationIsPushedToAllStaff(t *testing.T) {
 	server := testserver.Start(t)
-	staff := createStaff(t, server, 2)
+	staff := createStaff(t, server)
 	expectedTokens := []string{staff[0].RegisterPushToken(t), staff[1].RegisterPushToken(t)}
 	server.ExecSQL(t, "UPDATE users SET notify_new_requests = false WHERE id = ?", staff[1].User.ID)
 
@@ -53,7 +53,7 @@ func TestWorkshopNotificationIsPushedToAllStaff(t *testing.T) {
 
 func TestNewRequestsPushSkipsStaffWhoSwitchedItOff(t *testing.T) {
 	server := testserver.Start(t)
-	staff := createStaff(t, server, 2)
+	staff := createStaff(t, server)
 	expectedToken := staff[0].RegisterPushToken(t)
 	staff[1].RegisterPushToken(t)
 	server.ExecSQL(t, "UPDATE users SET notify_new_requests = false WHERE id = ?", staff[1].User.ID)
