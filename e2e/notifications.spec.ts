@@ -10,7 +10,7 @@ import { expect, test } from './support/fixtures';
 import { startImport } from './support/identity';
 import { restartWith } from './support/notifications';
 
-/** Opens the app with notifications denied, and waits until its socket is connected. */
+/** Restarts the app with notifications denied, and waits until its socket is connected. */
 async function denyNotifications(page: Page) {
   const connected = new Promise((resolve) => {
     page.on('websocket', (socket) => {

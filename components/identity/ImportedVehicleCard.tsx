@@ -22,7 +22,7 @@ export function ImportedVehicleCard({ vehicle, ...choiceProps }: ImportedVehicle
     vehicle.year,
     vehicle.roadTaxExpiry && formatRoadTax(vehicle.roadTaxExpiry),
   );
-  const note = vehicle.isExisting && 'Updates yours';
+  const note = vehicle.isExisting && 'Will be updated';
 
   return (
     <ChoiceCard {...choiceProps} label={joinParts(vehicle.plate, name, details, note)}>

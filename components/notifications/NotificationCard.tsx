@@ -1,8 +1,18 @@
 import type { ComponentProps } from 'react';
 
-import { Card, Column, IconDisc, Row, StatusDot, Text } from '@/design-system';
+import {
+  Card,
+  Column,
+  createStyles,
+  IconDisc,
+  Row,
+  spacing,
+  StatusDot,
+  Text,
+} from '@/design-system';
 import type { Notification, SubjectType } from '@/services/api/generated';
 import { formatTime } from '@/utils/date';
+import { joinParts } from '@/utils/text';
 
 type IconStyle = Pick<ComponentProps<typeof IconDisc>, 'name' | 'tone'>;
 
@@ -24,13 +34,15 @@ const KIND_ICONS: Partial<Record<string, IconStyle>> = {
   request_expired: { name: 'time-outline' },
 };
 
-interface NotificationCardProps extends Pick<ComponentProps<typeof Card>, 'onPress' | 'style'> {
+interface NotificationCardProps {
   notification: Notification;
+  onPress: () => void;
   /** A banner is short, and has no time or unread mark. */
   isBanner?: boolean;
 }
 
-export function NotificationCard({ notification, isBanner, ...cardProps }: NotificationCardProps) {
+export function NotificationCard({ notification, onPress, isBanner }: NotificationCardProps) {
+  const styles = useStyles();
   const { kind, subjectType, title, body } = notification;
   const isUnread = notification.readAt === null;
   const time = formatTime(notification.createdAt);
@@ -38,7 +50,11 @@ export function NotificationCard({ notification, isBanner, ...cardProps }: Notif
   const numberOfLines = isBanner ? 2 : undefined;
 
   return (
-    <Card {...cardProps} accessibilityLabel={[title, body, ...details].join(', ')}>
+    <Card
+      onPress={onPress}
+      style={isBanner && styles.banner}
+      accessibilityLabel={[title, body, ...details].join(', ')}
+    >
       <Row gap="md" align="flex-start">
         <IconDisc {...(KIND_ICONS[kind] ?? SUBJECT_ICONS[subjectType])} />
         <Column fill>
@@ -53,10 +69,10 @@ export function NotificationCard({ notification, isBanner, ...cardProps }: Notif
             {body}
           </Text>
           {!isBanner && (
-            <Row gap="xs">
+            <Row gap="xs" style={styles.time}>
               {isUnread && <StatusDot tone="brand" />}
-              <Text variant="caption" color={isUnread ? 'brand' : 'secondary'}>
-                {time}
+              <Text variant="captionStrong" color={isUnread ? 'brand' : 'secondary'}>
+                {joinParts(isUnread && 'New', time)}
               </Text>
             </Row>
           )}
@@ -65,3 +81,12 @@ export function NotificationCard({ notification, isBanner, ...cardProps }: Notif
     </Card>
   );
 }
+
+const useStyles = createStyles((colors) => ({
+  banner: {
+    marginHorizontal: spacing.md,
+    borderColor: colors.strong,
+    boxShadow: `0 12px 32px -10px ${colors.scrim}`,
+  },
+  time: { marginTop: spacing.sm },
+}));

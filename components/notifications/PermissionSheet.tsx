@@ -22,7 +22,7 @@ const PROMPT_TEXTS: Record<PromptReason, PromptText> = {
   },
   expiry: {
     title: 'Never miss a renewal',
-    message: "We'll remind you 30 days, 7 days and 1 day before:",
+    message: "We'll remind you a month, a week and a day before:",
     benefits: [
       { icon: 'document-text-outline', title: 'Your road tax expires' },
       { icon: 'shield-checkmark-outline', title: 'Your insurance expires' },

@@ -2,7 +2,6 @@ import { usePathname } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 import { toast } from 'sonner-native';
 
-import { spacing } from '@/design-system';
 import { useDevice } from '@/hooks/useRuntime';
 import { useSocketEvent } from '@/hooks/useSocket';
 import { useAppDispatch } from '@/hooks/useStore';
@@ -33,15 +32,10 @@ export function useIncomingNotifications(): void {
       toast.dismiss(id);
       openNotification(notification);
     }
-    toast.custom(
-      <NotificationCard
-        notification={notification}
-        onPress={handlePress}
-        isBanner
-        style={{ marginHorizontal: spacing.lg }}
-      />,
-      { id, duration: BANNER_DURATION_MS },
-    );
+    toast.custom(<NotificationCard notification={notification} onPress={handlePress} isBanner />, {
+      id,
+      duration: BANNER_DURATION_MS,
+    });
   }
 
   const refreshInbox = () => void dispatch(notificationsApi.util.invalidateTags(['Notifications']));
