@@ -8,6 +8,7 @@ import {
 } from './support/actions';
 import { createJob, createMotorist, createWorkshop, signIn } from './support/api';
 import { expect, test } from './support/fixtures';
+import { restartWith } from './support/notifications';
 import { createMobileNumber, createWrongCode, enterCode, sendCode } from './support/signIn';
 
 test('a changed name shows on Account', async ({ openApp }) => {
@@ -65,6 +66,7 @@ test('a workshop switches off new-request notifications', async ({ openApp }) =>
 
 test('the notification row asks for permission and then shows it', async ({ openApp }) => {
   const page = await openApp(await createMotorist(), '/account');
+  await restartWith(page, { notificationPermission: 'undetermined' });
 
   await getButton(page, /^Push notifications Off/).click();
 

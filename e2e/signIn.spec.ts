@@ -24,20 +24,22 @@ test('a new motorist signs in by e-mail with a pasted code, and stays signed in'
   await expect(getButton(page, /^Name Mei Lin Tan/)).toBeVisible();
 });
 
-test('a phone number in any spelling opens the same account', async ({ openApp }) => {
-  const digits = createMobileNumber();
-  const [head, tail] = [digits.slice(0, 4), digits.slice(4)];
-  await (await signIn(digits)).post('/me/registration', { role: 'motorist', displayName: 'Siti' });
+for (const spelling of ['$1 $2', '+65 $1-$2', '65$1$2']) {
+  const spellNumber = (digits: string) => digits.replace(/(\d{4})(\d{4})/, spelling);
 
-  for (const spelling of [`${head} ${tail}`, `+65 ${head}-${tail}`, `65${digits}`]) {
+  test(`a number typed like ${spellNumber('91234567')} opens its account`, async ({ openApp }) => {
+    const digits = createMobileNumber();
+    const client = await signIn(digits);
+    await client.post('/me/registration', { role: 'motorist', displayName: 'Siti' });
     const page = await openApp(null);
+
     await getButton(page, 'Continue with phone').click();
-    await enterCode(page, await sendCode(page, spelling));
+    await enterCode(page, await sendCode(page, spellNumber(digits)));
     await openTab(page, 'Account');
 
     await expect(getButton(page, /^Name Siti/)).toBeVisible();
-  }
-});
+  });
+}
 
 test('a wrong code shows its error, and a new code can be sent after the countdown', async ({
   openApp,

@@ -76,7 +76,7 @@ export function DeleteAccountScreen() {
           tone="brand"
           icon="share-outline"
           title="Keep your service history"
-          message="Open a vehicle and share its history first."
+          message="Share each vehicle's history first."
           onPress={() => router.push('/vehicles')}
         />
       )}

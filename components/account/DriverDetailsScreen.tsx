@@ -63,7 +63,7 @@ export function DriverDetailsScreen() {
           ) : (
             <>
               <EmptyState
-                icon="id-card-outline"
+                icon="card-outline"
                 title="No driver details"
                 message="Keep your licence class and validity here for when you need them."
                 action={{ label: 'Add details', onPress: openEditor }}
@@ -73,9 +73,11 @@ export function DriverDetailsScreen() {
           )
         }
       </QueryContent>
-      <Text variant="caption" color="secondary" align="center">
-        Workshops never see these details.
-      </Text>
+      {query.data && (
+        <Text variant="caption" color="secondary" align="center">
+          Workshops never see these details.
+        </Text>
+      )}
       <ConfirmSheet
         {...confirmation.sheetProps}
         title="Remove driver details?"

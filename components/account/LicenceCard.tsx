@@ -7,7 +7,7 @@ export function LicenceCard({ profile }: { profile: DriverProfile }) {
   return (
     <Card gap="lg">
       <Row gap="md">
-        <IconDisc name="id-card-outline" size={48} />
+        <IconDisc name="card-outline" size={48} />
         <Column fill>
           <Text variant="cardTitle">Driving licence</Text>
           <Text variant="caption" color="secondary">

@@ -13,7 +13,7 @@ export function NewRequestsSwitch({ user }: { user: User }) {
     <SwitchRow
       icon="megaphone-outline"
       title="New requests"
-      subtitle="In your areas, at most every 15 minutes"
+      subtitle="Posted in your areas"
       value={pendingValue ?? user.notifyNewRequests}
       onChange={update.run}
     />

@@ -14,7 +14,9 @@ export function ProfileSummary({ user }: { user: User }) {
     <Row gap="lg" style={{ paddingVertical: spacing.sm }}>
       <Avatar name={user.displayName} size={64} />
       <Column fill>
-        <Text variant="subheading">{user.displayName}</Text>
+        <Text variant="subheading" numberOfLines={2}>
+          {user.displayName}
+        </Text>
         <Text variant="caption" color="secondary">
           {description}
         </Text>

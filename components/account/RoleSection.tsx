@@ -16,7 +16,7 @@ export function RoleSection({ user }: { user: User }) {
             onPress={() => router.push('/vehicles')}
           />
           <ListRow
-            icon="id-card-outline"
+            icon="card-outline"
             title="Driver details"
             onPress={() => router.push('/settings/driver')}
           />

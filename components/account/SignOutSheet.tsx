@@ -11,7 +11,7 @@ export function SignOutSheet(sheetProps: SheetProps) {
     <ConfirmSheet
       {...sheetProps}
       title="Sign out?"
-      message="This clears your details from this phone. They stay in your account for when you sign in again."
+      message="This clears your details from this phone. They stay in your account."
       confirmLabel={unsentCount > 0 ? 'Sign out anyway' : 'Sign out'}
       cancelLabel="Stay signed in"
       isDestructive={unsentCount > 0}

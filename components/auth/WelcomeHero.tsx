@@ -59,5 +59,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.sheet,
   },
   quote: { width: '88%', maxWidth: 280, paddingVertical: spacing.md },
-  car: { flexGrow: 1, minHeight: 40, maxHeight: 104, marginTop: spacing.xs },
+  car: { flexGrow: 1, minHeight: 40, maxHeight: 128 },
 });

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { useWindowDimensions } from 'react-native';
 
 import { SosButton } from '@/components/common/SosButton';
 import { ConsentNotice } from '@/components/legal/ConsentNotice';
@@ -8,8 +9,12 @@ import { CONTACT_METHODS } from './contact';
 import { useIsSmsAvailable } from './useIsSmsAvailable';
 import { WelcomeHero } from './WelcomeHero';
 
+/** Below this width, the headline's second line would wrap at title size. */
+const MIN_TITLE_WIDTH = 375;
+
 export function WelcomeScreen() {
   const isSmsAvailable = useIsSmsAvailable();
+  const headlineVariant = useWindowDimensions().width < MIN_TITLE_WIDTH ? 'heading' : 'title';
   return (
     <Screen
       header={
@@ -24,7 +29,7 @@ export function WelcomeScreen() {
     >
       <WelcomeHero />
       <Column gap="xs" style={{ marginTop: spacing.sm }}>
-        <Text variant="title" role="heading" maxFontSizeMultiplier={1.4}>
+        <Text variant={headlineVariant} role="heading" maxFontSizeMultiplier={1.4}>
           {'Describe it once.\nCompare real quotes.'}
         </Text>
         <Text color="secondary">Workshops across Singapore quote for your repair. You choose.</Text>

@@ -1,6 +1,6 @@
 import { PageIntro } from '@/components/auth/PageIntro';
 import { NotFoundScreen } from '@/components/shell/NotFoundScreen';
-import { Card, Header, Screen, Text } from '@/design-system';
+import { Card, Header, Screen, spacing, Text } from '@/design-system';
 import { useExternalApps } from '@/hooks/useExternalApps';
 
 import { LEGAL_DOCUMENTS } from './documents';
@@ -14,7 +14,7 @@ export function LegalScreen({ page }: { page: string }) {
     <Screen header={<Header />} hidesOfflineBanner>
       <PageIntro title={document.title}>{document.summary}</PageIntro>
       {document.sections.map(({ title, paragraphs, link }) => (
-        <Card key={title}>
+        <Card key={title} style={link && { paddingBottom: spacing.xs }}>
           <Text variant="cardTitle" role="heading">
             {title}
           </Text>
