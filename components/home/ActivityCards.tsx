@@ -10,8 +10,8 @@ import type { Activity } from './useActivityQuery';
 
 const MAX_CARD_COUNT = 2;
 
-export function ActivityCards({ items, hasPastJobs }: Activity) {
-  if (items.length === 0) return hasPastJobs ? <QuickPostCard /> : <HowItWorksCard />;
+export function ActivityCards({ items, lastJob }: Activity) {
+  if (items.length === 0) return lastJob ? <QuickPostCard /> : <HowItWorksCard />;
   const hiddenCount = items
     .slice(MAX_CARD_COUNT)
     .filter(({ reason }) => reason !== 'unrated').length;

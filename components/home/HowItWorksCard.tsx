@@ -1,4 +1,8 @@
-import { Card, Column, IconDisc, Row, Text } from '@/design-system';
+import { LinearGradient } from 'expo-linear-gradient';
+import { StyleSheet } from 'react-native';
+
+import { CarDrawing } from '@/components/auth/CarDrawing';
+import { Card, Column, IconDisc, radii, Row, spacing, Text, useColors } from '@/design-system';
 
 const STEPS = [
   {
@@ -20,14 +24,24 @@ const STEPS = [
 
 /** Home's content before a first repair. */
 export function HowItWorksCard() {
+  const colors = useColors();
   return (
-    <Card gap="lg">
+    <Card gap="md">
+      <LinearGradient
+        aria-hidden
+        colors={[colors.decorationStart, colors.decorationEnd]}
+        start={{ x: 0, y: 0 }}
+        end={{ x: 1, y: 1 }}
+        style={styles.illustration}
+      >
+        <CarDrawing />
+      </LinearGradient>
       <Column gap="xs">
         <Text variant="subheading" role="heading">
           Let workshops come to you
         </Text>
         <Text variant="caption" color="secondary">
-          Posting is free, and you don't have to accept any quote.
+          Free to post, with no need to accept.
         </Text>
       </Column>
       {STEPS.map(({ icon, title, detail }) => (
@@ -44,3 +58,7 @@ export function HowItWorksCard() {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  illustration: { height: 96, padding: spacing.md, borderRadius: radii.button },
+});

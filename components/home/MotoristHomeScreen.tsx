@@ -2,10 +2,22 @@ import { router } from 'expo-router';
 
 import { QueryContent } from '@/components/common/QueryContent';
 import { SosButton } from '@/components/common/SosButton';
+import { JobCard } from '@/components/jobs/JobCard';
 import { NotificationBell } from '@/components/notifications/NotificationBell';
 import { ExpiryBanner } from '@/components/vehicles/ExpiryBanner';
-import { Button, CardsSkeleton, Row, Screen, TabHeader, Tile } from '@/design-system';
+import {
+  Button,
+  CardsSkeleton,
+  ListRow,
+  Row,
+  RowGroup,
+  Screen,
+  Section,
+  TabHeader,
+  Tile,
+} from '@/design-system';
 import { useUser } from '@/hooks/useUser';
+import { useListVehiclesQuery } from '@/services/api/vehicles';
 
 import { ActivityCards } from './ActivityCards';
 import { getGreeting } from './greeting';
@@ -14,6 +26,8 @@ import { useActivityQuery } from './useActivityQuery';
 export function MotoristHomeScreen() {
   const user = useUser();
   const activityQuery = useActivityQuery();
+  const activity = activityQuery.currentData;
+  const vehicles = useListVehiclesQuery().data?.items;
   return (
     <Screen
       header={
@@ -37,13 +51,28 @@ export function MotoristHomeScreen() {
         subject="your repairs"
         skeleton={<CardsSkeleton count={2} />}
       >
-        {(activity) => <ActivityCards {...activity} />}
+        {(data) => <ActivityCards {...data} />}
       </QueryContent>
       <Row align="stretch">
         <Tile icon="location-outline" label="Nearby" onPress={() => router.push('/nearby')} />
         <Tile icon="newspaper-outline" label="Articles" onPress={() => router.push('/articles')} />
         <Tile icon="car-outline" label="My vehicles" onPress={() => router.push('/vehicles')} />
       </Row>
+      {vehicles?.length === 0 && (
+        <RowGroup>
+          <ListRow
+            icon="alarm-outline"
+            title="Add your vehicle"
+            subtitle="Get reminders before road tax and insurance expire."
+            onPress={() => router.push('/vehicles/new')}
+          />
+        </RowGroup>
+      )}
+      {activity?.items.length === 0 && activity.lastJob && (
+        <Section title="Last visit">
+          <JobCard job={activity.lastJob} />
+        </Section>
+      )}
     </Screen>
   );
 }

@@ -1,5 +1,6 @@
 import type { QueryState } from '@/components/common/QueryContent';
 import { REFETCH_OPTIONS } from '@/services/api/base';
+import type { Job } from '@/services/api/generated';
 import { flattenPages } from '@/services/api/paging';
 import { useJobPagesInfiniteQuery, useRequestPagesInfiniteQuery } from '@/services/api/repairs';
 
@@ -7,7 +8,8 @@ import { type AttentionItem, listAttentionItems } from './attention';
 
 export interface Activity {
   items: AttentionItem[];
-  hasPastJobs: boolean;
+  /** The newest job that was collected. */
+  lastJob?: Job;
 }
 
 /** Joins the motorist's open requests and jobs into one query state. */
@@ -23,9 +25,10 @@ export function useActivityQuery(): QueryState<Activity> {
     [...flattenPages(activeJobsQuery.currentData), ...closedJobs],
     flattenPages(requestsQuery.currentData),
   );
+  const lastJob = closedJobs.find(({ status }) => status === 'collected');
   const isLoaded = queries.every((query) => query.currentData);
   return {
-    currentData: isLoaded ? { items, hasPastJobs: closedJobs.length > 0 } : undefined,
+    currentData: isLoaded ? { items, lastJob } : undefined,
     isError: failedQuery !== undefined,
     error: failedQuery?.error,
     refetch: () => Promise.all(queries.map((query) => query.refetch())),

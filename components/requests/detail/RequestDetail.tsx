@@ -63,10 +63,10 @@ export function RequestDetail({ request, refetchRequest }: RequestDetailProps) {
   }
 
   const listHeader = (
-    <Column gap="md" style={{ paddingBottom: spacing.sm }}>
+    <Column gap="md" style={{ paddingBottom: spacing.md }}>
       <RequestSummary request={request} />
       {quotes.length > 0 && (
-        <Column gap="sm">
+        <Column gap={isOpen ? 'md' : 'none'}>
           {!isOpen && <SectionLabel>Quotes</SectionLabel>}
           {canCompare && (
             <ChipGroup
@@ -79,7 +79,7 @@ export function RequestDetail({ request, refetchRequest }: RequestDetailProps) {
           {(isOpen || origin.position) && (
             <Row>
               <Column fill>
-                <DistanceSource origin={origin} locateAction={locateAction} />
+                <DistanceSource origin={origin} locateAction={isOpen ? locateAction : undefined} />
               </Column>
               {canCompare && (
                 <Chip
@@ -119,19 +119,17 @@ export function RequestDetail({ request, refetchRequest }: RequestDetailProps) {
         contentContainerStyle={padding}
         ListHeaderComponent={listHeader}
         ListEmptyComponent={
-          <View style={{ paddingTop: spacing.sm }}>
-            <QueryContent query={query} subject="the quotes" skeleton={<CardsSkeleton count={2} />}>
-              {() =>
-                isOpen && (
-                  <EmptyState
-                    icon="hourglass-outline"
-                    title="Your request is live"
-                    message="Quotes appear here as workshops send them. You don't need to keep the app open."
-                  />
-                )
-              }
-            </QueryContent>
-          </View>
+          <QueryContent query={query} subject="the quotes" skeleton={<CardsSkeleton count={2} />}>
+            {() =>
+              isOpen && (
+                <EmptyState
+                  icon="hourglass-outline"
+                  title="Your request is live"
+                  message="Quotes appear here as workshops send them. You don't need to keep the app open."
+                />
+              )
+            }
+          </QueryContent>
         }
       />
       {isClosed(request) && (

@@ -2,6 +2,7 @@ import { useWindowDimensions } from 'react-native';
 
 import { getCategoryIcon } from '@/components/common/categoryIcons';
 import {
+  Column,
   createStyles,
   Field,
   Icon,
@@ -17,6 +18,7 @@ import type { CatalogEntry } from '@/services/api/generated';
 const LABEL = "What's it about?";
 /** Below this width at normal text size, the longest word does not fit a third of the screen. */
 const MIN_THREE_COLUMN_WIDTH = 350;
+const LABEL_LINE_HEIGHT = 17;
 
 interface CategoryFieldProps {
   categories: CatalogEntry[];
@@ -47,15 +49,17 @@ export function CategoryField({ categories, value, onChange, error }: CategoryFi
               style={[styles.tile, { flexBasis }, isSelected && styles.selected]}
             >
               <Icon name={getCategoryIcon(id)} size={22} color={color} />
-              <Text
-                variant="captionStrong"
-                color={color}
-                align="center"
-                maxFontSizeMultiplier={1.5}
-                style={styles.label}
-              >
-                {name}
-              </Text>
+              <Column justify="center" style={styles.labelBox}>
+                <Text
+                  variant="captionStrong"
+                  color={color}
+                  align="center"
+                  maxFontSizeMultiplier={1.5}
+                  style={styles.label}
+                >
+                  {name}
+                </Text>
+              </Column>
             </ScalePressable>
           );
         })}
@@ -67,17 +71,18 @@ export function CategoryField({ categories, value, onChange, error }: CategoryFi
 const useStyles = createStyles((colors) => ({
   tile: {
     flexGrow: 1,
-    minHeight: 78,
-    gap: spacing.xs,
+    gap: 2,
     paddingHorizontal: spacing.xs,
-    paddingVertical: spacing.sm,
+    paddingTop: spacing.md,
+    paddingBottom: 6,
     alignItems: 'center',
-    justifyContent: 'center',
     borderRadius: radii.card,
     borderWidth: 1,
     borderColor: colors.hairline,
     backgroundColor: colors.card,
   },
   selected: { borderColor: colors.text, backgroundColor: colors.text },
-  label: { lineHeight: 17 },
+  // Room for two lines keeps the icons of a row level.
+  labelBox: { minHeight: 2 * LABEL_LINE_HEIGHT },
+  label: { lineHeight: LABEL_LINE_HEIGHT },
 }));

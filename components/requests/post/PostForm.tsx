@@ -64,9 +64,10 @@ export function PostForm({ title, catalog, vehicles, presets }: PostFormProps) {
 
   // The form is taller than the screen, so the footer names errors that may be scrolled out of view.
   const invalidNames = FIELD_NAMES.filter(([name]) => errors[name]).map(([, label]) => label);
+  const invalidList = invalidNames.join(', ').replace(/, (?=[^,]+$)/, ' and ');
   const footer = (
     <>
-      {invalidNames.length > 0 && <FieldError message={`Check the ${invalidNames.join(', ')}.`} />}
+      <FieldError message={invalidList && `Check the ${invalidList}.`} />
       <Button label="Post" isLoading={isSubmitting} onPress={submit} />
     </>
   );

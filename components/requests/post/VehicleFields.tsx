@@ -54,7 +54,7 @@ export function VehicleFields({ form, vehicles, firstVehicleId }: VehicleFieldsP
           control={control}
           name="plate"
           label="Plate number"
-          placeholder="SGA4137A"
+          placeholder="e.g. SGA4137A"
           hint={getCheckLetterHint(typedPlate) ?? 'Only the workshop you accept sees it.'}
           autoCapitalize="characters"
           autoComplete="off"
@@ -72,7 +72,7 @@ export function VehicleFields({ form, vehicles, firstVehicleId }: VehicleFieldsP
               control={control}
               name="make"
               label="Make"
-              placeholder="Toyota"
+              placeholder="e.g. Toyota"
               returnKeyType="next"
               submitBehavior="submit"
               onSubmitEditing={() => form.setFocus('model')}
@@ -84,7 +84,7 @@ export function VehicleFields({ form, vehicles, firstVehicleId }: VehicleFieldsP
               control={control}
               name="model"
               label="Model"
-              placeholder="Corolla"
+              placeholder="e.g. Corolla"
               returnKeyType="done"
             />
           </Column>

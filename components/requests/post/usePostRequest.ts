@@ -1,3 +1,4 @@
+import { toVehicleInput } from '@/components/vehicles/vehicleSchema';
 import { useClientId } from '@/hooks/useClientId';
 import { useDevicePosition } from '@/hooks/useDevicePosition';
 import { useUploadPhotos } from '@/hooks/useUploadPhotos';
@@ -27,8 +28,8 @@ export function usePostRequest(
     );
     if (!vehicle) return createVehicle({ vehicleInput: { plate, make, model } }).unwrap();
     if (!isNew && !needsVehicleDetails(vehicle)) return vehicle;
-    const { id, source, ...savedFields } = vehicle;
-    return updateVehicle({ id, vehicleInput: { ...savedFields, make, model } }).unwrap();
+    const vehicleInput = { ...toVehicleInput(vehicle), make, model };
+    return updateVehicle({ id: vehicle.id, vehicleInput }).unwrap();
   }
 
   return async (values) => {

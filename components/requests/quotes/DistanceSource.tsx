@@ -4,7 +4,8 @@ import type { DistanceOrigin } from './distanceOrigin';
 
 interface DistanceSourceProps {
   origin: DistanceOrigin;
-  locateAction: { run: () => void; isRunning: boolean };
+  /** Without it, only the source is shown. */
+  locateAction?: { run: () => void; isRunning: boolean };
 }
 
 /** Names what distances are measured from, and offers the phone's position in its place. */
@@ -14,7 +15,7 @@ export function DistanceSource({ origin, locateAction }: DistanceSourceProps) {
       {origin.label}
     </Text>
   );
-  if (origin.source === 'device') return label;
+  if (origin.source === 'device' || !locateAction) return label;
   return (
     <ScalePressable aria-busy={locateAction.isRunning} onPress={() => locateAction.run()}>
       <Column justify="center" style={{ minHeight: sizes.touchTarget }}>

@@ -46,7 +46,7 @@ export function QuoteCard({ quote, isOpeningChat, onChat, onAccept }: QuoteCardP
         ) : null}
         {quote.isExpired && (
           <Text variant="caption" color="secondary">
-            Valid until {formatDate(quote.validUntil)}. Ask the workshop for a new quote.
+            It was valid until {formatDate(quote.validUntil)}. Ask the workshop for a new quote.
           </Text>
         )}
       </Column>
