@@ -23,7 +23,8 @@ interface RecordFormProps {
 export function RecordForm({ title, record, onSave }: RecordFormProps) {
   const form = useForm({
     resolver: zodResolver(recordSchema),
-    defaultValues: toRecordFormValues(record),
+    values: toRecordFormValues(record),
+    resetOptions: { keepDirtyValues: true, keepErrors: true },
   });
   const { control } = form;
   const today = useToday();

@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 
 import {
+  Button,
   ButtonRow,
   Card,
-  Column,
-  IconButton,
+  Divider,
   PlateChip,
   Row,
   StatusPill,
@@ -35,20 +35,25 @@ export function RenewalCard({ expiry, onRenewed, onNavigate }: RenewalCardProps)
         <PlateChip plate={vehicle.plate} />
         <StatusPill {...getExpiryStatus(expiry)} />
       </Row>
-      <Row>
-        <Column fill>
-          <Text variant="cardTitle">{kind.label}</Text>
-          <Text variant="caption" color="secondary">
-            {expiry.dayCount < 0 ? 'Ended' : 'Ends'} {formatDate(date)}
-          </Text>
-        </Column>
-        <IconButton icon="calendar-outline" label="Choose another date" onPress={openVehicleForm} />
+      <Row wrap justify="space-between">
+        <Text variant="cardTitle">{kind.label}</Text>
+        <Text variant="caption" color="secondary">
+          {expiry.dayCount < 0 ? 'Ended' : 'Ends'} {formatDate(date)}
+        </Text>
       </Row>
-      <Text variant="captionStrong">Renewed</Text>
+      <Divider />
+      <Text variant="captionStrong">Renewed?</Text>
       <ButtonRow>
         <RenewButton expiry={expiry} monthCount={6} onRenewed={onRenewed} />
         <RenewButton expiry={expiry} monthCount={12} onRenewed={onRenewed} />
       </ButtonRow>
+      <Button
+        isCompact
+        variant="text"
+        icon="calendar-outline"
+        label="Choose another date"
+        onPress={openVehicleForm}
+      />
     </Card>
   );
 }

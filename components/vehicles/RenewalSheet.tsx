@@ -8,7 +8,7 @@ export function RenewalSheet({ expiries, ...sheetProps }: SheetProps & { expirie
     <Sheet {...sheetProps} title="Renewals due">
       <Text color="secondary">
         {expiries.length > 0
-          ? 'Already renewed? Move the date on, and its reminders move with it.'
+          ? 'Once you have renewed, update the date here. Its reminders follow.'
           : 'Nothing is due in the next 30 days.'}
       </Text>
       <Column gap="md">

@@ -2,10 +2,11 @@ import { router } from 'expo-router';
 
 import { QueryContent } from '@/components/common/QueryContent';
 import { useIdentityImport } from '@/components/identity/useIdentityImport';
-import { Button, CardsSkeleton, EmptyState, FadeInView, Header, Screen } from '@/design-system';
+import { Button, CardsSkeleton, FadeInView, Header, Screen } from '@/design-system';
 import { REFETCH_OPTIONS } from '@/services/api/base';
 import { useListVehiclesQuery } from '@/services/api/vehicles';
 
+import { NoVehicles } from './NoVehicles';
 import { useToday } from './useToday';
 import { VehicleCard } from './VehicleCard';
 
@@ -35,11 +36,7 @@ export function VehiclesScreen() {
       <QueryContent query={query} subject="your vehicles" skeleton={<CardsSkeleton count={2} />}>
         {({ items }) =>
           items.length === 0 ? (
-            <EmptyState
-              icon="car-outline"
-              title="No vehicles yet"
-              message="Add one to get quotes, keep its service history and be reminded before road tax and insurance expire. The plate is enough to start."
-            />
+            <NoVehicles />
           ) : (
             items.map((vehicle) => (
               <FadeInView key={vehicle.id}>

@@ -11,6 +11,7 @@ import {
 } from '../support/actions';
 import { createJob, createMotorist, createWorkshop } from '../support/api';
 import { capture } from '../support/capture';
+import { API_URL } from '../support/environment';
 import { expect, test } from '../support/fixtures';
 
 function getDateIn(dayCount: number) {
@@ -123,6 +124,15 @@ test('history', async ({ openApp }) => {
   await getButton(page, /Four tyres/).click();
   await expect(getField(page, 'Work done')).toBeVisible();
   await capture(page, 'vehicles-entry');
+});
+
+test('failed load', async ({ openApp }) => {
+  const page = await openApp(await createMotorist(), '/vehicles');
+  await page.route(`${API_URL}/vehicles`, (route) => route.fulfill({ status: 500 }));
+  await page.addInitScript(() => localStorage.removeItem('persist:cache'));
+  await page.reload();
+  await expect(getText(page, "Couldn't load your vehicles")).toBeVisible();
+  await capture(page, 'vehicles-list-error');
 });
 
 test('deleted vehicle', async ({ openApp }) => {

@@ -1,0 +1,30 @@
+import { EmptyState, ListRow, RowGroup } from '@/design-system';
+
+export function NoVehicles() {
+  return (
+    <>
+      <EmptyState
+        icon="car-outline"
+        title="No vehicles yet"
+        message="Add your first one. The plate is enough to start."
+      />
+      <RowGroup>
+        <ListRow
+          icon="pricetags-outline"
+          title="Get quotes faster"
+          subtitle="Its details go with each problem you post"
+        />
+        <ListRow
+          icon="alarm-outline"
+          title="Renew on time"
+          subtitle="Reminders for road tax and insurance"
+        />
+        <ListRow
+          icon="document-text-outline"
+          title="Keep its history"
+          subtitle="Every service, ready for the next owner"
+        />
+      </RowGroup>
+    </>
+  );
+}
