@@ -42,7 +42,7 @@ export {
   type PlatformInputs,
   PlatformInputsContext,
 } from './theme/platformInputs';
-export { useColors, createStyles, useGutter } from './theme/theme';
+export { IsDarkThemeContext, useColors, createStyles, useGutter } from './theme/theme';
 export { lightColors, type Colors, type ColorName, darkColors, type Tone } from './tokens/colors';
 export { spacing, type SpacingName, radii, sizes } from './tokens/metrics';
 export { fontFamilies, typography, type TextVariant } from './tokens/typography';

@@ -1,20 +1,25 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { DarkTheme, DefaultTheme, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import type { ReactNode } from 'react';
-import { useColorScheme } from 'react-native';
+import { type ReactNode, use } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { Toaster } from 'sonner-native';
 
-import { IsOfflineContext, radii, typography, useColors } from '@/design-system';
+import {
+  IsDarkThemeContext,
+  IsOfflineContext,
+  radii,
+  typography,
+  useColors,
+} from '@/design-system';
 import { useIsOffline } from '@/hooks/useConnection';
 
 import { ConnectionProvider } from './ConnectionProvider';
 
 export function AppProviders({ children }: { children: ReactNode }) {
   const colors = useColors();
-  const baseTheme = useColorScheme() === 'dark' ? DarkTheme : DefaultTheme;
+  const baseTheme = use(IsDarkThemeContext) ? DarkTheme : DefaultTheme;
   const theme = { ...baseTheme, colors: { ...baseTheme.colors, background: colors.canvas } };
 
   return (

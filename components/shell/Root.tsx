@@ -6,9 +6,10 @@ import { loadAsync as loadFonts } from 'expo-font';
 import { ExpoRoot } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
+import { useColorScheme } from 'react-native';
 import { Provider } from 'react-redux';
 
-import { PlatformInputsContext } from '@/design-system';
+import { IsDarkThemeContext, PlatformInputsContext } from '@/design-system';
 import { RuntimeContext } from '@/hooks/useRuntime';
 import type { Device } from '@/services/device/types';
 import { createRuntime, type Runtime } from '@/store/runtime';
@@ -25,8 +26,7 @@ async function startApp(device: Device): Promise<Runtime> {
   return createRuntime(device);
 }
 
-/** The whole app, on the device that the entry point hands in. */
-export function Root({ device }: { device: Device }) {
+function StartedApp({ device }: { device: Device }) {
   const [runtime, setRuntime] = useState<Runtime | 'failed'>();
 
   useEffect(() => {
@@ -44,5 +44,14 @@ export function Root({ device }: { device: Device }) {
         </PlatformInputsContext>
       </Provider>
     </RuntimeContext>
+  );
+}
+
+/** The whole app, on the device that the entry point hands in. */
+export function Root({ device }: { device: Device }) {
+  return (
+    <IsDarkThemeContext value={useColorScheme() === 'dark'}>
+      <StartedApp device={device} />
+    </IsDarkThemeContext>
   );
 }

@@ -1,8 +1,9 @@
-import { Children, Fragment, type ReactNode } from 'react';
-import { StyleSheet, Switch } from 'react-native';
+import { Children, Fragment, type ReactNode, use } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { playSelectionHaptic } from '../motion/haptics';
 import { ScalePressable } from '../motion/ScalePressable';
+import { PlatformInputsContext } from '../theme/platformInputs';
 import { useColors } from '../theme/theme';
 import { spacing } from '../tokens/metrics';
 import { Card } from './Card';
@@ -71,6 +72,7 @@ interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'icon
 
 export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps) {
   const colors = useColors();
+  const { Switch } = use(PlatformInputsContext);
   const control = (
     <Switch
       aria-label={rowProps.title}

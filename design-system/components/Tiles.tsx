@@ -5,6 +5,8 @@ import { Card } from './Card';
 import { IconDisc, type IconName } from './Icon';
 import { Text } from './Text';
 
+const MAX_LARGE_VALUE_LENGTH = 7;
+
 interface TileProps {
   icon: IconName;
   label: string;
@@ -32,7 +34,11 @@ interface StatTileProps {
 export function StatTile({ value, label, onPress }: StatTileProps) {
   return (
     <Card onPress={onPress} accessibilityLabel={`${label}: ${value}`} gap="xs" style={styles.tile}>
-      <Text variant="heading" numberOfLines={1} adjustsFontSizeToFit>
+      <Text
+        variant={value.length > MAX_LARGE_VALUE_LENGTH ? 'subheading' : 'heading'}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+      >
         {value}
       </Text>
       <Text variant="caption" color="secondary" maxFontSizeMultiplier={1.4}>

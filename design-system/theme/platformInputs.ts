@@ -1,5 +1,5 @@
 import { type ComponentType, createContext, type Ref } from 'react';
-import { TextInput, type TextInputProps } from 'react-native';
+import { Switch, type SwitchProps, TextInput, type TextInputProps } from 'react-native';
 
 export interface DatePickerProps {
   title: string;
@@ -17,9 +17,11 @@ export type TextInputComponent = ComponentType<TextInputProps & { ref?: Ref<Text
 export interface PlatformInputs {
   DatePicker: ComponentType<DatePickerProps>;
   SheetTextInput: TextInputComponent;
+  Switch: ComponentType<SwitchProps>;
 }
 
 export const PlatformInputsContext = createContext<PlatformInputs>({
   DatePicker: () => null,
   SheetTextInput: TextInput,
+  Switch,
 });

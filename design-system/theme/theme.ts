@@ -1,11 +1,15 @@
-import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
+import { createContext, use } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { type Colors, darkColors, lightColors } from '../tokens/colors';
 
 const NARROW_SCREEN_WIDTH = 375;
 
+/** Provided once, so that each styled component does not subscribe to the system setting itself. */
+export const IsDarkThemeContext = createContext(false);
+
 export function useColors(): Colors {
-  return useColorScheme() === 'dark' ? darkColors : lightColors;
+  return use(IsDarkThemeContext) ? darkColors : lightColors;
 }
 
 /** Builds a style sheet for each theme, and returns a hook that picks the current one. */
@@ -15,7 +19,7 @@ export function createStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   const lightStyles = StyleSheet.create(buildStyles(lightColors));
   const darkStyles = StyleSheet.create(buildStyles(darkColors));
   return function useStyles() {
-    return useColorScheme() === 'dark' ? darkStyles : lightStyles;
+    return use(IsDarkThemeContext) ? darkStyles : lightStyles;
   };
 }
 

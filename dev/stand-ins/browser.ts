@@ -8,6 +8,7 @@ import { links } from './links';
 import { Map } from './Map';
 import { notifications } from './notifications';
 import { sharing } from './sharing';
+import { Switch } from './Switch';
 
 export function createBrowserDevice(apiUrl: string): Device {
   return {
@@ -23,6 +24,7 @@ export function createBrowserDevice(apiUrl: string): Device {
     sharing,
     Map,
     DatePicker,
+    Switch,
     SheetTextInput: TextInput,
   };
 }

@@ -1,4 +1,5 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
+import { Switch } from 'react-native';
 
 import type { TextInputComponent } from '@/design-system';
 
@@ -21,6 +22,7 @@ export function createPhoneDevice(apiUrl: string): Device {
     sharing,
     Map,
     DatePicker,
+    Switch,
     // The library types its ref with react-native-gesture-handler's wrapper of the same input.
     SheetTextInput: BottomSheetTextInput as TextInputComponent,
   };
