@@ -1,10 +1,19 @@
-import { getButton, getField, getText, openTab, restartOffline, waitUntilStored } from './support/actions';
+import {
+  getButton,
+  getField,
+  getText,
+  openTab,
+  restartOffline,
+  waitUntilStored,
+} from './support/actions';
 import { createMotorist } from './support/api';
 import { createGeneralThread, listStoredMessages, sendMessages } from './support/chat';
 import { expect, test } from './support/fixtures';
 import { enterCode, sendCode } from './support/signIn';
 
-test("account switch: nothing of the first account's is shown, stored or sent", async ({ openApp }) => {
+test("account switch: nothing of the first account's is shown, stored or sent", async ({
+  openApp,
+}) => {
   const { motorist, workshop, threadId } = await createGeneralThread();
   const nextMotorist = await createMotorist('Arjun Nair');
   await sendMessages(workshop, threadId, 'Private reply');

@@ -87,7 +87,10 @@ test('queue order: a photo, B and C queued offline survive a restart and follow 
   await expect.poll(() => listBubbles(page)).toEqual(['X', 'photo', 'B', 'C']);
   await expect.poll(() => listBubbles(workshopPage)).toEqual(['X', 'photo', 'B', 'C']);
   await getButton(workshopPage, 'Open photo').click();
-  await expect(workshopPage.getByRole('dialog').getByRole('img')).toHaveJSProperty('naturalWidth', 96);
+  await expect(workshopPage.getByRole('dialog').getByRole('img')).toHaveJSProperty(
+    'naturalWidth',
+    96,
+  );
 });
 
 test('lost ack: a resend after a restart gives one row, one bubble, one push and unread 1', async ({
@@ -125,7 +128,9 @@ test('lost ack: a resend after a restart gives one row, one bubble, one push and
   expect(await listStoredMessages(workshop, threadId)).toHaveLength(1);
   expect(await workshop.get('/unread-counts')).toEqual({ job: 0, general: 1 });
   await expect
-    .poll(async () => (await listPushes(threadId)).filter(({ data }) => data.subjectId === threadId))
+    .poll(async () =>
+      (await listPushes(threadId)).filter(({ data }) => data.subjectId === threadId),
+    )
     .toHaveLength(1);
 });
 

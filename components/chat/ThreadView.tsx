@@ -3,7 +3,7 @@ import { useRef } from 'react';
 import { View } from 'react-native';
 
 import { useBlock } from '@/components/moderation/useBlock';
-import { Banner, ScreenFooter, ScreenFrame, spacing, useGutter } from '@/design-system';
+import { Banner, Divider, ScreenFooter, ScreenFrame, spacing, useGutter } from '@/design-system';
 import { useIsOffline } from '@/hooks/useConnection';
 import { useUser } from '@/hooks/useUser';
 import type { Thread } from '@/services/api/generated';
@@ -34,6 +34,7 @@ export function ThreadView({ thread, isOutdated, onRefresh }: ThreadViewProps) {
 
   return (
     <ScreenFrame hidesOfflineBanner header={<ThreadHeader thread={thread} block={block} />}>
+      <Divider />
       {items.length === 0 ? (
         <ThreadIntro thread={thread} />
       ) : (
