@@ -9,6 +9,7 @@ import {
   createWorkshop,
 } from './support/api';
 import { expect, test } from './support/fixtures';
+import { restartWith } from './support/notifications';
 
 /** Connects a real client, and records the name of each event that it hears. */
 async function recordEvents(client: ApiClient) {
@@ -26,6 +27,7 @@ async function recordEvents(client: ApiClient) {
 test('a new workshop sets itself up and waits until it is approved', async ({ openApp }) => {
   const owner = await createUser('workshop', 'Ravi Kumar');
   const page = await openApp(owner);
+  await restartWith(page, { notificationPermission: 'undetermined' });
   await getButton(page, /^Set up a workshop/).click();
   await getButton(page, 'Send for approval').click();
   await expect(getText(page, 'Tap the map to place your pin.')).toBeVisible();
@@ -41,6 +43,7 @@ test('a new workshop sets itself up and waits until it is approved', async ({ op
   await expect(getButton(page, /Mon to Sat 8:30 am to 6:00 pm/)).toBeVisible();
   await getButton(page, 'Send for approval').click();
 
+  await getButton(getSheet(page, 'Be the first to quote'), 'Not now').click();
   await expect(getText(page, 'Waiting for approval')).toBeVisible();
   const workshop = await owner.get('/me/workshop');
   expect(workshop).toMatchObject({
@@ -52,7 +55,9 @@ test('a new workshop sets itself up and waits until it is approved', async ({ op
   await expect(page.getByText('Waiting for approval')).toHaveCount(0);
 });
 
-test('editing the service areas keeps the rest of the profile', async ({ openApp }) => {
+test('saving new service areas keeps other fields, and an edit made meanwhile', async ({
+  openApp,
+}) => {
   const openingHours = [{ weekday: 1, opensAt: '08:15', closesAt: '17:45' }];
   const owner = await createWorkshop({ phone: '61234567', openingHours });
   const savedProfile = await owner.get('/me/workshop');
@@ -63,10 +68,16 @@ test('editing the service areas keeps the rest of the profile', async ({ openApp
   await page.getByRole('switch', { name: 'All of Singapore' }).click();
   await page.getByRole('checkbox', { name: 'Bishan' }).click();
   await getButton(page, 'Done').click();
+  const { name, lat, lng, services, phone } = savedProfile;
+  const address = '3 Ubi Road 1';
+  await owner.put('/me/workshop', { name, address, lat, lng, services, phone, openingHours });
+  await expect(getField(page, 'Address')).toHaveValue(address);
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Keep editing').click();
   await getButton(page, 'Save').click();
 
   await expect(page.getByRole('heading', { name: 'Your profile' })).toBeVisible();
-  expect(await owner.get('/me/workshop')).toEqual({ ...savedProfile, areas: ['bishan'] });
+  expect(await owner.get('/me/workshop')).toEqual({ ...savedProfile, address, areas: ['bishan'] });
 });
 
 test('a colleague joins with a code, and stops hearing the workshop on removal', async ({
