@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { Banner, Column, spacing, Text, useContentPadding } from '@/design-system';
@@ -22,12 +22,15 @@ export function NearbyResults({ kind, origin }: { kind: PlaceKind; origin: Coord
   const { places, credit, hasWorkshopError, refetchWorkshops } = useNearbyPlaces(kind, origin);
   const [selection, setSelection] = useState<{ id?: string; centre?: Coordinates }>({});
 
-  // Another kind starts afresh. A `key` would do that too, but would recreate the native map.
+  // Reset the selection and scroll offset for another kind. A `key` would recreate the map and rows.
   const [shownKind, setShownKind] = useState(kind);
   if (kind !== shownKind) {
     setShownKind(kind);
     setSelection({});
   }
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [kind]);
 
   function selectMarker(id: string) {
     setSelection({ ...selection, id });
@@ -56,7 +59,6 @@ export function NearbyResults({ kind, origin }: { kind: PlaceKind; origin: Coord
         </Text>
       </Column>
       <FlashList
-        key={kind}
         ref={listRef}
         data={places}
         keyExtractor={(place) => place.id}

@@ -1,6 +1,7 @@
 import { readFileSync, writeFileSync } from 'node:fs';
 
 import { PLACE_KINDS, type Place, type PlacesFile } from '@/components/nearby/place';
+
 import { parseCarparks } from './parseCarparks';
 import { parseOverpass } from './parseOverpass';
 import { InputError, type ParsedRecord } from './record';

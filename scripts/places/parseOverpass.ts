@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import type { PlaceKind } from '@/components/nearby/place';
+
 import { formatTitleCase, normalizeText } from './formatName';
 import {
   acceptIfInSingapore,

@@ -1,4 +1,5 @@
 import type { Place } from '@/components/nearby/place';
+
 import { removeDuplicates } from '../removeDuplicates';
 
 const station: Place = { id: 'a', kind: 'petrol', name: 'Shell', lat: 1.35, lng: 103.84 };
