@@ -6,13 +6,13 @@ export function NoVehicles() {
       <EmptyState
         icon="car-outline"
         title="No vehicles yet"
-        message="Add your first one. The plate is enough to start."
+        message="The plate is enough to add your first."
       />
       <RowGroup>
         <ListRow
           icon="pricetags-outline"
           title="Get quotes faster"
-          subtitle="Its details go with each problem you post"
+          subtitle="Post a problem in a few taps"
         />
         <ListRow
           icon="alarm-outline"
