@@ -176,3 +176,15 @@ test('a request and its quotes are readable after an offline restart', async ({ 
   await expect(getText(page, "You're offline.")).toBeVisible();
   await expect(getQuoteCard(page, 'Alpha Auto')).toContainText('S$250');
 });
+
+test("Chat on a quote card opens that workshop's job thread", async ({ openApp }) => {
+  const { motorist, id, path } = await createOpenRequest();
+  const { workshop } = await addQuote(id, 'Alpha Auto');
+  const page = await openApp(motorist, path);
+
+  await getButton(page, 'Chat with Alpha Auto').click();
+
+  await expect(page).toHaveURL(/\/chats\/.+/);
+  const thread = await workshop.get(`/threads/${page.url().split('/').pop()}`);
+  expect(thread).toMatchObject({ kind: 'job', requestId: id });
+});

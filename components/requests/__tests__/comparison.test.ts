@@ -1,6 +1,6 @@
+import { buildQuote, ORIGIN } from './fixtures';
 import { buildComparisonRows, selectPair } from '../compare/comparison';
 import { rankQuotes } from '../quotes/ranking';
-import { buildQuote, ORIGIN } from './fixtures';
 
 function getCells(label, leftFields, rightFields) {
   const pair = rankQuotes([buildQuote('a', leftFields), buildQuote('b', rightFields)], ORIGIN);

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
-import { CRITERIA, rankQuotes, sortQuotes } from '../quotes/ranking';
 import { buildQuote, ORIGIN } from './fixtures';
+import { CRITERIA, rankQuotes, sortQuotes } from '../quotes/ranking';
 
 function getSortedIds(quotes, criterion, origin = ORIGIN) {
   return sortQuotes(rankQuotes(quotes, origin), criterion).map(({ id }) => id);
