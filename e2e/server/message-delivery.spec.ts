@@ -1,11 +1,11 @@
 import { expect, test } from '@playwright/test';
 import fc from 'fast-check';
 
-import type { ApiClient } from '../support/api';
-import { createGeneralThread, listStoredMessages } from '../support/chat';
 import { FaultyProxy } from './FaultyProxy';
 import { HeadlessPhone } from './HeadlessPhone';
 import { ServerProcess } from './ServerProcess';
+import type { ApiClient } from '../support/api';
+import { createGeneralThread, listStoredMessages } from '../support/chat';
 
 const SEED = 20270110;
 const MESSAGE_COUNT = 500;

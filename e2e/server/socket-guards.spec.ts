@@ -1,5 +1,6 @@
 import { expect, test as baseTest } from '@playwright/test';
 
+import { HeadlessPhone } from './HeadlessPhone';
 import { createMotorist, createWorkshop } from '../support/api';
 import {
   buildBodies,
@@ -9,7 +10,6 @@ import {
   listStoredMessages,
 } from '../support/chat';
 import { API_URL } from '../support/environment';
-import { HeadlessPhone } from './HeadlessPhone';
 
 /** `connect` opens a socket that is disconnected when the test ends. */
 const test = baseTest.extend<{ connect: typeof connectSocket }>({

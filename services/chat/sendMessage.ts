@@ -1,10 +1,10 @@
 import type { QueuedMessage } from '@/store/messageQueue';
 
+import { type ChatSession, isSessionActive, UNTRACKED } from './session';
 import { getErrorResponse } from '../api/errors';
 import type { Message } from '../api/generated';
 import { uploadsApi } from '../api/uploads';
 import type { MessageAck } from '../realtime/socket';
-import { type ChatSession, isSessionActive, UNTRACKED } from './session';
 
 /** Longer than the server's own timeout of 10 seconds. */
 const ACK_TIMEOUT_MS = 15_000;

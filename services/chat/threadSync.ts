@@ -10,12 +10,12 @@ import {
   threadSeen,
 } from '@/store/conversations';
 
+import { getLastSequence, hasGap } from './history';
+import { type ChatSession, dispatchInSession, isSessionActive, UNTRACKED } from './session';
 import { chatApi } from '../api/chat';
 import { getErrorStatus } from '../api/errors';
 import type { Message, Thread } from '../api/generated';
 import type { MessageReadEvent } from '../realtime/socket';
-import { getLastSequence, hasGap } from './history';
-import { type ChatSession, dispatchInSession, isSessionActive, UNTRACKED } from './session';
 
 export type ThreadSync = ReturnType<typeof createThreadSync>;
 
