@@ -1,5 +1,5 @@
-import { buildTimelineSteps } from '../detail/timelineSteps';
 import { buildJob } from './fixtures';
+import { buildTimelineSteps } from '../detail/timelineSteps';
 
 function listStates(...statuses) {
   const timeline = statuses.map((status) => ({ status, movedAt: '2027-01-11T02:00:00Z' }));

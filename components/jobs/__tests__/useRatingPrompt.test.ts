@@ -1,8 +1,8 @@
 import { renderHook } from '@testing-library/react-native';
 import { router, useIsFocused } from 'expo-router';
 
-import { useRatingPrompt } from '../rating/useRatingPrompt';
 import { buildJob } from './fixtures';
+import { useRatingPrompt } from '../rating/useRatingPrompt';
 
 jest.mock('expo-router', () => ({ router: { push: jest.fn() }, useIsFocused: jest.fn() }));
 

@@ -6,8 +6,6 @@ import type { Job } from '@/services/api/generated';
 import { PendingChangeOrders } from '../extra-work/PendingChangeOrders';
 import { JobHeading } from '../JobHeading';
 import { isBeforeReady } from '../jobState';
-import { RatingCard } from '../rating/RatingCard';
-import { useRatingPrompt } from '../rating/useRatingPrompt';
 import { CancelJobButton } from './CancelJobButton';
 import { CancellationBanner } from './CancellationBanner';
 import { WorkshopContactCard } from './ContactCards';
@@ -18,6 +16,8 @@ import { PriceSection } from './PriceSection';
 import { ReadyCard } from './ReadyCard';
 import { buildTimelineSteps, STATUS_TITLES } from './timelineSteps';
 import { WorkSections } from './WorkSections';
+import { RatingCard } from '../rating/RatingCard';
+import { useRatingPrompt } from '../rating/useRatingPrompt';
 
 export function MotoristJob({ job, onRefresh }: { job: Job; onRefresh: () => unknown }) {
   useRatingPrompt(job);

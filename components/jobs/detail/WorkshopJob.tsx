@@ -7,8 +7,6 @@ import { PendingChangeOrders } from '../extra-work/PendingChangeOrders';
 import { JobHeading } from '../JobHeading';
 import { isBeforeReady } from '../jobState';
 import { getMotoristName } from '../jobText';
-import { useNextStep } from '../next-step/useNextStep';
-import { RatingCard } from '../rating/RatingCard';
 import { CancelJobButton } from './CancelJobButton';
 import { CancellationBanner } from './CancellationBanner';
 import { MotoristContactCard } from './ContactCards';
@@ -18,6 +16,8 @@ import { EstimateCard } from './EstimateCard';
 import { PriceSection } from './PriceSection';
 import { buildTimelineSteps, STATUS_TITLES } from './timelineSteps';
 import { WorkSections } from './WorkSections';
+import { useNextStep } from '../next-step/useNextStep';
+import { RatingCard } from '../rating/RatingCard';
 
 export function WorkshopJob({ job, onRefresh }: { job: Job; onRefresh: () => unknown }) {
   const nextStep = useNextStep();
