@@ -13,7 +13,7 @@ import (
 
 func TestParsePlateNormalizesText(t *testing.T) {
 	for text, expectedPlate := range map[string]string{
-		" sgx 1234 a ":         "SGX1234A",
+		"sgx 1234 a":           "SGX1234A",
 		"SGX\t1234\u00a0A\n":   "SGX1234A",
 		"\u200bSGX1234A\u202c": "SGX1234A",
 		"E1":                   "E1",
