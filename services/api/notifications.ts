@@ -1,7 +1,7 @@
-import type { NotificationPermission } from '../device/notifications';
-import type { Device } from '../device/types';
 import { api, type NotificationPage } from './generated';
 import { type Cursor, CURSOR_PAGING } from './paging';
+import type { NotificationPermission } from '../device/notifications';
+import type { Device } from '../device/types';
 
 export const notificationsApi = api
   .enhanceEndpoints({
