@@ -20,6 +20,7 @@ import { formatVehicleName } from '@/utils/vehicle';
 
 import { getTotalCents, isActive, isAwaitingRating, JOB_STAGES } from './jobState';
 import { formatNextTime, getJobPill, getOtherPartyName } from './jobText';
+import { useNow } from './useNow';
 import { useRole } from './useRole';
 
 interface JobCardProps {
@@ -50,6 +51,7 @@ export function JobCard({ job, action }: JobCardProps) {
 
 function JobSummary({ job }: { job: Job }) {
   const role = useRole();
+  const now = useNow();
   return (
     <>
       <Row wrap justify="space-between">
@@ -66,7 +68,7 @@ function JobSummary({ job }: { job: Job }) {
           )}
         </Row>
         <Text variant="caption" color="secondary">
-          {joinParts(getOtherPartyName(job, role), formatNextTime(job))}
+          {joinParts(getOtherPartyName(job, role), formatNextTime(job, now))}
         </Text>
       </Column>
       {isActive(job) && (

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 
 import { getExpectedReadyAt } from '@/components/jobs/jobState';
 import { getMotoristName, getPlateOrName } from '@/components/jobs/jobText';
+import { useNow } from '@/components/jobs/useNow';
 import { ListRow, RowGroup, Section, Text } from '@/design-system';
 import type { Job } from '@/services/api/generated';
 import { formatTime, formatTimeOrDay } from '@/utils/date';
@@ -9,6 +10,7 @@ import { joinParts } from '@/utils/text';
 import { formatVehicleName } from '@/utils/vehicle';
 
 function AgendaTime({ job }: { job: Job }) {
+  const now = useNow();
   const expectedReadyAt = getExpectedReadyAt(job);
   if (job.status === 'ready') {
     return (
@@ -18,7 +20,7 @@ function AgendaTime({ job }: { job: Job }) {
     );
   }
   if (expectedReadyAt) {
-    const isOverdue = new Date(expectedReadyAt) < new Date();
+    const isOverdue = new Date(expectedReadyAt) < now;
     return (
       <Text variant="captionStrong" color={isOverdue ? 'error' : 'text'} align="right">
         {`${isOverdue ? 'Was due' : 'Due'}\n${formatTimeOrDay(expectedReadyAt)}`}

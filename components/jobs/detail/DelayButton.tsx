@@ -14,6 +14,7 @@ import { getMotoristName } from '../jobText';
 import { delaySchema } from '../schemas';
 import { SlotPicker } from '../SlotPicker';
 import { listSlotDays } from '../timeSlots';
+import { useNow } from '../useNow';
 
 export function DelayButton({ job }: { job: Job }) {
   const sheet = useDisclosure();
@@ -28,7 +29,7 @@ export function DelayButton({ job }: { job: Job }) {
     await reportJobDelay({ id: job.id, delayInput }).unwrap();
     sheet.close();
   });
-  const now = new Date();
+  const now = useNow();
   const after = max([now, job.estimatedReadyAt ?? now]);
 
   return (
