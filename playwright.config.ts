@@ -25,7 +25,7 @@ export default defineConfig({
   },
   webServer: [
     {
-      command: 'go build -o bin/dev ./dev && exec bin/dev -reset',
+      command: 'go build -o bin/ ./dev ./cmd/server && exec bin/dev -reset',
       cwd: path.join(__dirname, 'server'),
       url: `${API_URL}/readyz`,
       env: {

@@ -53,6 +53,7 @@ type App struct {
 	logger   *slog.Logger
 	pool     *sql.DB
 	hub      *realtime.Hub
+	metrics  *metrics
 }
 
 // New connects to the database, migrates it and wires the services. The caller calls Close.
@@ -62,12 +63,19 @@ func New(ctx context.Context, settings config.Config, dependencies Dependencies)
 		return nil, err
 	}
 	services := newServices(db, settings, dependencies)
+	hub := realtime.NewHub(realtime.Services{
+		Accounts:      services.Accounts,
+		Chat:          services.Chat,
+		Notifications: services.Notifications,
+		Workshops:     services.Workshops,
+	}, dependencies.Logger)
+	instanceMetrics := newMetrics(pool, hub.CountSockets)
 	router, err := httpapi.NewRouter(services, httpapi.Options{
 		Logger:          dependencies.Logger,
 		TrustedProxies:  settings.TrustedProxies,
 		WritesPerMinute: settings.WritesPerMinute,
 		Database:        pool,
-		Middleware:      dependencies.Middleware,
+		Middleware:      append([]gin.HandlerFunc{instanceMetrics.observeRequest}, dependencies.Middleware...),
 		Providers: openapi.Providers{
 			Sms:      dependencies.SMS != nil,
 			Push:     dependencies.Push != nil,
@@ -75,15 +83,10 @@ func New(ctx context.Context, settings config.Config, dependencies Dependencies)
 		},
 	})
 	if err != nil {
+		hub.Close()
 		_ = pool.Close()
 		return nil, err
 	}
-	hub := realtime.NewHub(realtime.Services{
-		Accounts:      services.Accounts,
-		Chat:          services.Chat,
-		Notifications: services.Notifications,
-		Workshops:     services.Workshops,
-	}, dependencies.Logger)
 	httpapi.MountSocket(router, hub.GetHandler())
 
 	return &App{
@@ -95,6 +98,7 @@ func New(ctx context.Context, settings config.Config, dependencies Dependencies)
 		logger:    dependencies.Logger,
 		pool:      pool,
 		hub:       hub,
+		metrics:   instanceMetrics,
 	}, nil
 }
 

@@ -27,6 +27,9 @@ func (app *App) Serve(ctx context.Context, listener net.Listener) error {
 	defer stopWorkers()
 	defer app.hub.Close()
 
+	if err := app.startMetricsServer(workerContext); err != nil {
+		return err
+	}
 	select {
 	case <-app.startWorkers(workerContext, &workers):
 	case <-ctx.Done():

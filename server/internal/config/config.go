@@ -53,6 +53,7 @@ type Config struct {
 	Identity   Identity
 
 	HTTPAddress     string   `env:"HTTP_ADDRESS" envDefault:":8080"`
+	MetricsAddress  string   `env:"METRICS_ADDRESS"`
 	TrustedProxies  []string `env:"TRUSTED_PROXIES"`
 	WritesPerMinute int      `env:"WRITES_PER_MINUTE" envDefault:"600"`
 	JWTSecret       string   `env:"JWT_SECRET,required,notEmpty"`

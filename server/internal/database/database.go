@@ -2,9 +2,11 @@
 package database
 
 import (
+	"cmp"
 	"context"
 	"database/sql"
 	"fmt"
+	"time"
 
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/stdlib"
@@ -19,6 +21,9 @@ import (
 	"pitkaki/server/migrations"
 )
 
+// defaultConnectTimeout applies unless DATABASE_URL sets connect_timeout.
+const defaultConnectTimeout = 5 * time.Second
+
 // Open connects to PostgreSQL and applies pending migrations. GORM sets CreatedAt from clock.
 // The caller closes the pool.
 func Open(ctx context.Context, settings config.Database, clock calendar.Clock) (*sql.DB, *gorm.DB, error) {
@@ -26,6 +31,7 @@ func Open(ctx context.Context, settings config.Database, clock calendar.Clock) (
 	if err != nil {
 		return nil, nil, fmt.Errorf("parse DATABASE_URL: %w", err)
 	}
+	connectionConfig.ConnectTimeout = cmp.Or(connectionConfig.ConnectTimeout, defaultConnectTimeout)
 	pool := stdlib.OpenDB(*connectionConfig)
 	pool.SetMaxOpenConns(settings.PoolSize)
 	pool.SetMaxIdleConns(settings.PoolSize)

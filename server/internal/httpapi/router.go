@@ -65,8 +65,8 @@ func NewRouter(services Services, options Options) (*gin.Engine, error) {
 	if err := router.SetTrustedProxies(options.TrustedProxies); err != nil {
 		return nil, fmt.Errorf("parse TRUSTED_PROXIES: %w", err)
 	}
-	router.Use(logRequests(options.Logger), gin.CustomRecoveryWithWriter(nil, recoverPanic))
 	router.Use(options.Middleware...)
+	router.Use(logRequests(options.Logger), gin.CustomRecoveryWithWriter(nil, recoverPanic))
 	router.NoRoute(func(c *gin.Context) { writeError(c, apperror.NotFound("page")) })
 
 	strictHandler := openapi.NewStrictHandlerWithOptions(
