@@ -2,7 +2,14 @@ import path from 'node:path';
 
 import { defineConfig } from '@playwright/test';
 
-import { API_PORT, API_URL, getDatabaseUrl, WEB_PORT, WEB_URL } from './e2e/support/environment';
+import {
+  API_PORT,
+  API_URL,
+  DATABASE_NAME,
+  getDatabaseUrl,
+  WEB_PORT,
+  WEB_URL,
+} from './e2e/support/environment';
 import { CHROMIUM_OPTIONS } from './scripts/chromium';
 
 export default defineConfig({
@@ -29,7 +36,7 @@ export default defineConfig({
       cwd: path.join(__dirname, 'server'),
       url: `${API_URL}/readyz`,
       env: {
-        DATABASE_URL: getDatabaseUrl(process.env.E2E_DATABASE_NAME ?? 'pitkaki_e2e'),
+        DATABASE_URL: getDatabaseUrl(DATABASE_NAME),
         HTTP_ADDRESS: `127.0.0.1:${API_PORT}`,
         UPLOAD_BUCKET_URL: 'mem://',
       },

@@ -4,13 +4,15 @@ import net from 'node:net';
 /** A TCP proxy on loopback that loses responses and connections on demand. */
 export class FaultyProxy {
   url: string;
+  /** While true, each new connection is closed at once. */
+  isRefusing = false;
   private trigger: { text: string; resolve: () => void } | undefined;
   private readonly sockets = new Set<net.Socket>();
   private readonly server = net.createServer({ noDelay: true }, (client) =>
-    this.forwardConnection(client),
+    this.isRefusing ? client.destroy() : this.forwardConnection(client),
   );
 
-  constructor(private readonly targetPort: number) {}
+  constructor(private readonly target: net.NetConnectOpts) {}
 
   async start() {
     await once(this.server.listen(0, '127.0.0.1'), 'listening');
@@ -32,7 +34,7 @@ export class FaultyProxy {
   }
 
   private forwardConnection(client: net.Socket) {
-    const upstream = net.connect({ host: '127.0.0.1', port: this.targetPort, noDelay: true });
+    const upstream = net.connect({ ...this.target, noDelay: true });
     client.pipe(upstream);
     upstream.on('data', (chunk) => {
       if (this.trigger && chunk.includes(this.trigger.text)) {

@@ -5,13 +5,16 @@ import path from 'node:path';
 
 import { expect } from '@playwright/test';
 
-import { getDatabaseUrl } from '../support/environment';
-
-/** Playwright's configuration builds this binary before any test runs. */
-const BINARY_PATH = path.join(__dirname, '../../server/bin/dev');
 const START_TIMEOUT_MS = 60_000;
 
-async function findFreePort(): Promise<number> {
+type BinaryName = 'dev' | 'server';
+
+/** Playwright's configuration builds both binaries before any test runs. */
+export function getBinaryPath(name: BinaryName): string {
+  return path.join(__dirname, '../../server/bin', name);
+}
+
+export async function findFreePort(): Promise<number> {
   const server = net.createServer().listen(0, '127.0.0.1');
   await once(server, 'listening');
   const { port } = server.address() as net.AddressInfo;
@@ -19,31 +22,29 @@ async function findFreePort(): Promise<number> {
   return port;
 }
 
-/** A dev server of a test's own, on its own database, that the test may kill. */
+/** A server of a test's own, which the test may kill. A restart keeps the port. */
 export class ServerProcess {
   port: number;
   private process: ChildProcess | undefined;
 
-  constructor(private readonly databaseSuffix: string) {}
+  constructor(
+    private readonly binaryName: BinaryName,
+    private readonly settings: Record<string, string>,
+  ) {}
 
   get url() {
     return `http://127.0.0.1:${this.port}`;
   }
 
-  /** The first start empties the database; a later one keeps it and the port. */
-  async start() {
-    const flags = this.port === undefined ? ['-reset'] : [];
+  async start(...flags: string[]) {
     this.port ??= await findFreePort();
-    this.process = spawn(BINARY_PATH, flags, {
+    this.process = spawn(getBinaryPath(this.binaryName), flags, {
       stdio: ['ignore', 'ignore', 'inherit'],
       env: {
         ...process.env,
-        DATABASE_URL: getDatabaseUrl(
-          `${process.env.E2E_DATABASE_NAME ?? 'pitkaki_e2e'}_${this.databaseSuffix}`,
-        ),
         DATABASE_POOL_SIZE: '5',
         HTTP_ADDRESS: `127.0.0.1:${this.port}`,
-        UPLOAD_BUCKET_URL: 'mem://',
+        ...this.settings,
       },
     });
     await expect(async () => expect((await fetch(`${this.url}/readyz`)).ok).toBe(true)).toPass({
@@ -52,7 +53,9 @@ export class ServerProcess {
     });
   }
 
+  /** Returns the exit status, which is null when the signal itself ended the process. */
   async kill(signal: NodeJS.Signals = 'SIGKILL') {
     if (this.process?.kill(signal)) await once(this.process, 'exit');
+    return this.process?.exitCode;
   }
 }

@@ -1,6 +1,7 @@
 import { expect, test } from '@playwright/test';
 import fc from 'fast-check';
 
+import { DATABASE_NAME, getDatabaseUrl } from '../support/environment';
 import { FaultyProxy } from './FaultyProxy';
 import { HeadlessPhone } from './HeadlessPhone';
 import { ServerProcess } from './ServerProcess';
@@ -35,7 +36,10 @@ interface Side {
   sentBodies: string[];
 }
 
-const server = new ServerProcess('message_delivery');
+const server = new ServerProcess('dev', {
+  DATABASE_URL: getDatabaseUrl(`${DATABASE_NAME}_message_delivery`),
+  UPLOAD_BUCKET_URL: 'mem://',
+});
 const sides: Record<string, Side> = {};
 
 test.afterEach(async () => {
@@ -47,7 +51,7 @@ test.afterEach(async () => {
 });
 
 async function startSide(client: ApiClient, threadId: string): Promise<Side> {
-  const proxy = new FaultyProxy(server.port);
+  const proxy = new FaultyProxy({ host: '127.0.0.1', port: server.port });
   await proxy.start();
   const phone = new HeadlessPhone(proxy.url, client.token, threadId);
   phone.start();
@@ -70,7 +74,7 @@ async function runStep(side: Side, threadId: string, action: string, body: strin
 
 test('500 messages from both sides arrive once and in order through lost connections, acks and servers', async () => {
   test.slow();
-  await server.start();
+  await server.start('-reset');
   const { motorist, workshop, threadId } = await createGeneralThread(server.url);
   sides.motorist = await startSide(motorist, threadId);
   sides.workshop = await startSide(workshop, threadId);
