@@ -43,7 +43,7 @@ export {
   PlatformInputsContext,
 } from './theme/platformInputs';
 export { IsDarkThemeContext, useColors, createStyles, useGutter } from './theme/theme';
-export { lightColors, type Colors, type ColorName, darkColors, type Tone } from './tokens/colors';
-export { spacing, type SpacingName, radii, sizes } from './tokens/metrics';
+export type { ColorName, Tone } from './tokens/colors';
+export { spacing, radii, sizes } from './tokens/metrics';
 export { fontFamilies, typography, type TextVariant } from './tokens/typography';
 export { Logo } from './components/Logo';

@@ -1,9 +1,4 @@
-import {
-  configureStore,
-  type Middleware,
-  type ThunkAction,
-  type UnknownAction,
-} from '@reduxjs/toolkit';
+import { configureStore, type Middleware } from '@reduxjs/toolkit';
 
 import { baseApi } from '@/services/api/base';
 import type { Device } from '@/services/device/types';
@@ -41,4 +36,3 @@ export function createAppStore(device: Device, listenerMiddleware: Middleware) {
 export type AppStore = ReturnType<typeof createAppStore>;
 export type RootState = ReturnType<AppStore['getState']>;
 export type AppDispatch = AppStore['dispatch'];
-export type AppThunk<Result = void> = ThunkAction<Result, RootState, Device, UnknownAction>;

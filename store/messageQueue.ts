@@ -14,7 +14,7 @@ export interface QueuedMessage {
 }
 
 /** What the user has written and the server does not have. */
-export interface MessageQueueState {
+interface MessageQueueState {
   /** In sending order. */
   messages: QueuedMessage[];
   /** Keyed by thread id. */

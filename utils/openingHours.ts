@@ -41,7 +41,7 @@ export function formatOpeningPeriod(period: OpeningPeriod | undefined): string {
 }
 
 /** Returns the hours of `weekday`, or undefined when it is closed. */
-export function findOpeningPeriod(
+function findOpeningPeriod(
   openingHours: OpeningHours[],
   weekday: number,
 ): OpeningPeriod | undefined {

@@ -2,7 +2,7 @@ import type { ServiceRecord, Vehicle } from '@/services/api/generated';
 import { formatDate } from '@/utils/date';
 
 /** The records of one year. `id` is the year. */
-export interface YearGroup {
+interface YearGroup {
   id: string;
   records: ServiceRecord[];
 }

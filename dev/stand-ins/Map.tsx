@@ -1,4 +1,3 @@
-
 import { Icon, radii, useColors } from '@/design-system';
 import type { MapProps } from '@/services/device/Map';
 import { MapOriginDot } from '@/services/device/MapOriginDot';

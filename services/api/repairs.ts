@@ -28,7 +28,7 @@ export function getJobTags(id: string | undefined) {
 }
 
 /** Collecting a job also writes a service record and can raise the vehicle's mileage. */
-export const COLLECTION_TAGS = ['ServiceRecords', 'Vehicles'] as const;
+const COLLECTION_TAGS = ['ServiceRecords', 'Vehicles'] as const;
 
 interface ListLifecycle<Row> {
   dispatch: ThunkDispatch<unknown, unknown, UnknownAction>;

@@ -11,7 +11,7 @@ const ACK_TIMEOUT_MS = 15_000;
 /** Error codes that say nothing about the message itself. */
 const RETRYABLE_CODES = ['unavailable', 'signed_out'];
 
-export type SendResult =
+type SendResult =
   | { status: 'stored'; message: Message }
   | { status: 'refused'; reason: string }
   /** The server may or may not have the message. It ignores a repeated clientId, so a resend is safe. */

@@ -3,7 +3,7 @@ import { io, type Socket } from 'socket.io-client';
 import type { ErrorResponse, Message, Notification, Role } from '../api/generated';
 
 // The generator emits only the schemas that HTTP operations use, so these four derive from those.
-export type MessageInput = Pick<Message, 'threadId' | 'clientId' | 'body' | 'photoUrl'>;
+type MessageInput = Pick<Message, 'threadId' | 'clientId' | 'body' | 'photoUrl'>;
 export type MessageReadInput = Pick<Message, 'threadId' | 'sequence'>;
 export type MessageReadEvent = MessageReadInput & { readerRole: Role; readAt: string };
 export type MessageAck = { message?: Message; error?: ErrorResponse };

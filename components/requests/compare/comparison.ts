@@ -8,7 +8,7 @@ import { findWinningCost, getCost, type RankedQuote } from '../quotes/ranking';
 
 export type QuotePair = [RankedQuote, RankedQuote];
 
-export interface ComparisonRow {
+interface ComparisonRow {
   label: string;
   /** One for each quote. `text` is null when that quote does not state the value. */
   cells: { text: string | null; isBetter: boolean }[];
