@@ -1,5 +1,5 @@
-const expoConfig = require('eslint-config-expo/flat');
 const { defineConfig } = require('eslint/config');
+const expoConfig = require('eslint-config-expo/flat');
 const typescript = require('typescript-eslint');
 
 const TEST_FILES = ['**/__tests__/**', 'test-support/**', 'e2e/**'];
@@ -15,6 +15,7 @@ module.exports = defineConfig([
           alphabetize: { order: 'asc', caseInsensitive: true },
           'newlines-between': 'always',
           pathGroups: [{ pattern: '@/**', group: 'internal' }],
+          pathGroupsExcludedImportTypes: ['builtin'],
           groups: ['builtin', 'external', 'internal', ['parent', 'sibling', 'index']],
         },
       ],

@@ -25,6 +25,7 @@ export {
 export { SectionLabel, Section } from './components/Section';
 export { SelectField } from './components/SelectField';
 export { type SheetProps, Sheet } from './components/Sheet';
+export { SheetProvider } from './components/SheetProvider';
 export { Skeleton, SkeletonBlock, CardsSkeleton } from './components/Skeleton';
 export { Stars, StarInput, RatingLabel } from './components/Stars';
 export { EmptyState, ErrorState } from './components/States';

@@ -256,7 +256,7 @@ test('a motorist reports a message and blocks the workshop, whose message fails 
   await getText(page, 'Scam or misleading').click();
   await getButton(page, 'Send report').click();
   await expect(getSheet(page)).toBeHidden();
-  await getButton(page, 'More').click();
+  await getButton(page, 'More options').click();
   await getButton(page, 'Block').click();
   await getButton(getSheet(page, 'Block Bishan Brake Works?'), 'Block').click();
   await expect(getText(page, 'You blocked Bishan Brake Works')).toBeVisible();

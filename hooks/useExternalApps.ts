@@ -13,6 +13,10 @@ export function useExternalApps() {
     links.openUrl(url).catch(() => toast.error(failureMessage));
   }
 
+  function openSettings() {
+    links.openSettings().catch(() => toast.error("Couldn't open Settings."));
+  }
+
   return {
     openUrl,
 
@@ -28,8 +32,10 @@ export function useExternalApps() {
       openUrl(url, "Couldn't open a maps app.");
     },
 
-    openSettings: () => {
-      links.openSettings().catch(() => toast.error("Couldn't open Settings."));
+    openSettings,
+    /** Shows `message` with a way to Settings, since the system stops asking for a denied permission. */
+    showPermissionError: (message: string) => {
+      toast.error(message, { action: { label: 'Open Settings', onClick: openSettings } });
     },
   };
 }

@@ -1,9 +1,9 @@
 // Draws the icon, adaptive icon, splash and notification images into assets/images/.
 import { chromium } from '@playwright/test';
 
+import { CHROMIUM_OPTIONS } from './chromium';
 import { lightColors } from '../design-system/tokens/colors';
 import { LOGO_PATH } from '../design-system/tokens/logo';
-import { CHROMIUM_OPTIONS } from './chromium';
 
 const { primaryStart, decorationStart, decorationEnd, onAccent } = lightColors;
 

@@ -15,6 +15,11 @@ const SINGAPORE_OFFSET_MS = 8 * 60 * 60 * 1000;
 const HOUR_MS = 60 * 60 * 1000;
 const DATE_PATTERN = 'yyyy-MM-dd';
 
+/** Every half hour of a day, as HH:MM. */
+export const HALF_HOURS = Array.from({ length: 24 }, (_, hour) =>
+  String(hour).padStart(2, '0'),
+).flatMap((hour) => [`${hour}:00`, `${hour}:30`]);
+
 function toSingaporeTimestamp(instant: string | Date): string {
   return new Date(new Date(instant).getTime() + SINGAPORE_OFFSET_MS).toISOString();
 }

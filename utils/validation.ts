@@ -60,6 +60,11 @@ export function buildMileageSchema(limits: NumberLimits) {
   return buildWholeNumberSchema(limits, /kms?$/i);
 }
 
+/** A duration such as "24 h", in hours, or null. */
+export function buildHoursSchema(limits: NumberLimits) {
+  return buildWholeNumberSchema(limits, /h(?:ours?|rs?)?$/i);
+}
+
 /** Refuses a blank number field with `message`. */
 export function requireNumber(schema: ReturnType<typeof buildParsedSchema>, message: string) {
   return schema.pipe(z.number({ error: message }));

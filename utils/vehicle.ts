@@ -1,12 +1,12 @@
-import { formatInteger } from './text';
+import type { VehicleSnapshot } from '@/services/api/generated';
 
-interface VehicleDetails {
-  make: string | null;
-  model: string | null;
-}
+import { formatInteger, joinParts } from './text';
 
 /** Formats "Toyota Corolla", or `fallback` when neither is known. */
-export function formatVehicleName({ make, model }: VehicleDetails, fallback = 'Vehicle'): string {
+export function formatVehicleName(
+  { make, model }: Pick<VehicleSnapshot, 'make' | 'model'>,
+  fallback = 'Vehicle',
+): string {
   return [make, model].filter(Boolean).join(' ') || fallback;
 }
 
@@ -15,6 +15,11 @@ export function formatMileage(mileageKm: number): string {
 }
 
 /** Formats "Toyota Corolla 2019". */
-export function formatVehicleWithYear(vehicle: VehicleDetails & { year: number | null }): string {
+export function formatVehicleWithYear(vehicle: VehicleSnapshot): string {
   return [formatVehicleName(vehicle), vehicle.year].filter(Boolean).join(' ');
+}
+
+/** Formats "2019 · 82,140 km", leaving out what is unknown. */
+export function formatYearAndMileage({ year, mileageKm }: VehicleSnapshot): string {
+  return joinParts(year, mileageKm !== null && formatMileage(mileageKm));
 }

@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 
-import { PageIntro } from '@/components/auth/PageIntro';
+import { PageIntro } from '@/components/common/PageIntro';
 import { Banner, Button, Header, type IconName, ListRow, RowGroup, Screen } from '@/design-system';
 import { useDisclosure } from '@/hooks/useDisclosure';
-import { useUser } from '@/hooks/useUser';
+import { useRole } from '@/hooks/useUser';
 import type { Role } from '@/services/api/generated';
 
 import { DeleteAccountSheet } from './DeleteAccountSheet';
@@ -55,9 +55,8 @@ const CONSEQUENCES: Record<Role, { icon: IconName; title: string; subtitle: stri
 };
 
 export function DeleteAccountScreen() {
-  const role = useUser()?.role;
+  const role = useRole();
   const confirmation = useDisclosure();
-  if (!role) return null;
   return (
     <Screen
       header={<Header />}
@@ -65,7 +64,7 @@ export function DeleteAccountScreen() {
         <Button variant="destructive" label="Delete my account" onPress={confirmation.open} />
       }
     >
-      <PageIntro title="Delete account">This can&apos;t be undone. Here is what happens.</PageIntro>
+      <PageIntro title="Delete account">This can't be undone. Here is what happens.</PageIntro>
       <RowGroup>
         {CONSEQUENCES[role].map((consequence) => (
           <ListRow key={consequence.title} {...consequence} />

@@ -1,5 +1,5 @@
-import { getVisibleData, QueryContent } from '@/components/common/QueryContent';
-import { Header, Screen } from '@/design-system';
+import { PendingScreen } from '@/components/common/PendingScreen';
+import { getVisibleData } from '@/components/common/QueryContent';
 import { useGetDriverProfileQuery } from '@/services/api/account';
 
 import { DriverDetailsForm } from './DriverDetailsForm';
@@ -8,11 +8,5 @@ export function EditDriverDetailsScreen() {
   const query = useGetDriverProfileQuery();
   const profile = getVisibleData(query);
   if (profile) return <DriverDetailsForm profile={profile} />;
-  return (
-    <Screen header={<Header title="Driving licence" />}>
-      <QueryContent query={query} subject="your details">
-        {() => null}
-      </QueryContent>
-    </Screen>
-  );
+  return <PendingScreen title="Driving licence" query={query} subject="your details" />;
 }

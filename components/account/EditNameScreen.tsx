@@ -4,7 +4,7 @@ import { toast } from 'sonner-native';
 import { z } from 'zod';
 
 import { NAME_FIELD_PROPS, nameSchema } from '@/components/auth/nameField';
-import { PageIntro } from '@/components/auth/PageIntro';
+import { PageIntro } from '@/components/common/PageIntro';
 import { FormTextField } from '@/components/forms/FormFields';
 import { useLeaveGuard } from '@/components/forms/useLeaveGuard';
 import { Button, goBack, Header, Screen } from '@/design-system';

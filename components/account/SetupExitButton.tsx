@@ -1,5 +1,6 @@
 import { formatContact } from '@/components/auth/contact';
-import { IconButton, ListRow, RowGroup, Sheet, Text } from '@/design-system';
+import { MenuButton } from '@/components/common/MenuButton';
+import { Text } from '@/design-system';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { useUser } from '@/hooks/useUser';
 
@@ -9,31 +10,29 @@ import { useSignOut } from './useSignOut';
 /** Offers Sign out and Delete account during set-up, when the Account tab is not yet reachable. */
 export function SetupExitButton() {
   const user = useUser();
-  const menu = useDisclosure();
+
   const deletion = useDisclosure();
   const signOut = useSignOut();
   const contact = user?.email ?? user?.phone;
 
-  function confirmDeletion() {
-    menu.close();
-    deletion.open();
-  }
-
   return (
     <>
-      <IconButton icon="person-outline" label="Your account" onPress={menu.open} />
-      <Sheet {...menu.sheetProps} title="Your account">
+      <MenuButton
+        icon="person-outline"
+        label="Your account"
+        title="Your account"
+        items={[
+          { icon: 'log-out-outline', title: 'Sign out', onPress: signOut.run },
+          {
+            icon: 'trash-outline',
+            title: 'Delete account',
+            isDestructive: true,
+            onPress: deletion.open,
+          },
+        ]}
+      >
         {contact ? <Text color="secondary">Signed in as {formatContact(contact)}</Text> : null}
-        <RowGroup>
-          <ListRow icon="log-out-outline" title="Sign out" onPress={signOut.run} />
-          <ListRow
-            icon="trash-outline"
-            title="Delete account"
-            isDestructive
-            onPress={confirmDeletion}
-          />
-        </RowGroup>
-      </Sheet>
+      </MenuButton>
       <DeleteAccountSheet {...deletion.sheetProps} />
     </>
   );

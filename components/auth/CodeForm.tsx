@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { toast } from 'sonner-native';
 
+import { PageIntro } from '@/components/common/PageIntro';
 import { Button, CODE_LENGTH, CodeField, Header, Screen, Text } from '@/design-system';
 import { useAction } from '@/hooks/useAction';
 import { getErrorResponse } from '@/services/api/errors';
 
 import { formatContact } from './contact';
-import { PageIntro } from './PageIntro';
 import { useCountdown } from './useCountdown';
 
 /** The server's default CODE_RESEND_INTERVAL. */

@@ -3,13 +3,13 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
+import { PageIntro } from '@/components/common/PageIntro';
 import { FormTextField } from '@/components/forms/FormFields';
 import { Button, Header, Screen } from '@/design-system';
 import { useSubmit } from '@/hooks/useSubmit';
 import { getErrorCode } from '@/services/api/errors';
 
 import { CONTACT_METHODS, type ContactMethod } from './contact';
-import { PageIntro } from './PageIntro';
 
 interface ContactFormProps {
   method: ContactMethod;

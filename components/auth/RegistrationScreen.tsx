@@ -2,14 +2,14 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useController, useForm } from 'react-hook-form';
 import { z } from 'zod';
 
-import { SetupExitButton } from '@/components/account/SetupExitButton';
+import { SetupHeader } from '@/components/account/SetupHeader';
+import { PageIntro } from '@/components/common/PageIntro';
 import { FormTextField } from '@/components/forms/FormFields';
-import { Button, Logo, Row, Screen } from '@/design-system';
+import { Button, Screen } from '@/design-system';
 import { useSubmit } from '@/hooks/useSubmit';
 import { useRegisterUserMutation } from '@/services/api/account';
 
 import { NAME_FIELD_PROPS, nameSchema } from './nameField';
-import { PageIntro } from './PageIntro';
 import { RoleField } from './RoleField';
 
 const registrationSchema = z.object({
@@ -31,15 +31,10 @@ export function RegistrationScreen() {
   return (
     <Screen
       gap="lg"
-      header={
-        <Row justify="space-between">
-          <Logo size={36} />
-          <SetupExitButton />
-        </Row>
-      }
+      header={<SetupHeader />}
       footer={<Button label="Get started" isLoading={isSubmitting} onPress={submit} />}
     >
-      <PageIntro title="Welcome to Pitkaki">Two quick questions and you&apos;re in.</PageIntro>
+      <PageIntro title="Welcome to Pitkaki">Two quick questions and you're in.</PageIntro>
       <RoleField
         value={role.field.value}
         onChange={role.field.onChange}

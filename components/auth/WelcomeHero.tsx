@@ -1,9 +1,8 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, View } from 'react-native';
 
+import { CarDrawing } from '@/components/common/CarDrawing';
 import { Card, Column, Icon, radii, Row, spacing, Text, useColors } from '@/design-system';
-
-import { CarDrawing } from './CarDrawing';
 
 const ILLUSTRATED_QUOTES = [
   { name: 'Bishan Brake Works', facts: '4.9 · 1.2 km', price: 'S$250', side: 'flex-start' },

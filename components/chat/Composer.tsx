@@ -1,6 +1,3 @@
-import { useState } from 'react';
-import { useWindowDimensions } from 'react-native';
-
 import { PhotoGrid } from '@/components/photos/PhotoGrid';
 import { PhotoSourceSheet } from '@/components/photos/PhotoSourceSheet';
 import {
@@ -26,12 +23,7 @@ export function Composer({ threadId, onQueued }: { threadId: string; onQueued: (
   const styles = useStyles();
   const composer = useComposer(threadId, onQueued);
   const photoSheet = useDisclosure();
-  const [contentHeight, setContentHeight] = useState(0);
-  const lineBoxHeight = LINE_HEIGHT * useWindowDimensions().fontScale + 2 * VERTICAL_PADDING;
-  const height =
-    composer.text === ''
-      ? lineBoxHeight
-      : Math.min(Math.max(contentHeight, lineBoxHeight), MAX_INPUT_HEIGHT);
+
   const { photoUris, setPhotoUris } = composer;
 
   return (
@@ -55,10 +47,8 @@ export function Composer({ threadId, onQueued }: { threadId: string; onQueued: (
             autoCapitalize="sentences"
             value={composer.text}
             onChangeText={composer.setText}
-            onContentSizeChange={({ nativeEvent }) =>
-              setContentHeight(nativeEvent.contentSize.height)
-            }
-            style={[styles.input, { height }]}
+
+            style={styles.input}
           />
         </Row>
         <IconButton
@@ -87,5 +77,11 @@ const useStyles = createStyles((colors) => ({
     backgroundColor: colors.card,
   },
   invalid: { borderColor: colors.error },
-  input: { paddingVertical: VERTICAL_PADDING, lineHeight: LINE_HEIGHT, textAlignVertical: 'top' },
+  // With no fixed height, a multiline input grows with its text.
+  input: {
+    maxHeight: MAX_INPUT_HEIGHT,
+    paddingVertical: VERTICAL_PADDING,
+    lineHeight: LINE_HEIGHT,
+    textAlignVertical: 'top',
+  },
 }));

@@ -7,6 +7,8 @@ import { useDevice } from '@/hooks/useRuntime';
 import type { TimelineItem } from './timeline';
 
 const PHOTO_WIDTH = 224;
+// A screen reader focuses the text, not the bubble that takes the long press.
+const MENU_ACTIONS = [{ name: 'openMenu', label: 'Message options' }];
 
 interface MessageBubbleProps {
   item: TimelineItem;
@@ -49,7 +51,12 @@ export function MessageBubble({ item, onOpenPhoto, onOpenMenu }: MessageBubblePr
         </ScalePressable>
       )}
       {item.body !== '' && (
-        <Text color={item.isOwnSide ? 'inverse' : 'text'} style={styles.body}>
+        <Text
+          color={item.isOwnSide ? 'inverse' : 'text'}
+          style={styles.body}
+          accessibilityActions={MENU_ACTIONS}
+          onAccessibilityAction={openMenu}
+        >
           {item.body}
         </Text>
       )}

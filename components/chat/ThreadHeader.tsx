@@ -1,14 +1,14 @@
 import { router } from 'expo-router';
 
 import { Column, Header, ScalePressable, sizes, Text } from '@/design-system';
-import { useUser } from '@/hooks/useUser';
+import { useRole } from '@/hooks/useUser';
 import type { Block, Thread } from '@/services/api/generated';
 
 import { formatSubject, listThreadLinks } from './threadLabels';
 import { ThreadMenu } from './ThreadMenu';
 
 export function ThreadHeader({ thread, block }: { thread: Thread; block: Block | undefined }) {
-  const [link] = listThreadLinks(thread, useUser()?.role);
+  const [link] = listThreadLinks(thread, useRole());
   const title = (
     <Column justify="center" style={{ minHeight: sizes.touchTarget }}>
       <Text variant="cardTitle" role="heading" numberOfLines={1} maxFontSizeMultiplier={1.4}>

@@ -1,8 +1,8 @@
 import { Avatar, Column, spacing, Text } from '@/design-system';
-import { useUser } from '@/hooks/useUser';
+import { useRole } from '@/hooks/useUser';
 import type { Role, Thread } from '@/services/api/generated';
 
-function getHint({ kind, jobId }: Thread, role: Role | null | undefined): string {
+function getHint({ kind, jobId }: Thread, role: Role): string {
   if (jobId) return 'Arrange the drop-off, ask for an update or share a photo.';
   if (role === 'motorist') {
     return kind === 'job'
@@ -16,7 +16,7 @@ function getHint({ kind, jobId }: Thread, role: Role | null | undefined): string
 
 /** Fills a thread that has no messages. */
 export function ThreadIntro({ thread }: { thread: Thread }) {
-  const role = useUser()?.role;
+  const role = useRole();
   return (
     <Column
       fill

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 
 import { EmptyState } from '@/design-system';
-import { useUser } from '@/hooks/useUser';
+import { useRole } from '@/hooks/useUser';
 import type { Role, ThreadKind } from '@/services/api/generated';
 
 const TITLES: Record<ThreadKind, string> = {
@@ -40,8 +40,7 @@ const CONTENT: Record<
 };
 
 export function ThreadListEmptyState({ kind }: { kind: ThreadKind }) {
-  const role = useUser()?.role;
-  if (!role) return null;
+  const role = useRole();
   const { message, label, path } = CONTENT[role][kind];
   return (
     <EmptyState

@@ -13,7 +13,7 @@ import {
   Text,
 } from '@/design-system';
 import { useAppSelector } from '@/hooks/useStore';
-import { useUser } from '@/hooks/useUser';
+import { useRole } from '@/hooks/useUser';
 import type { Thread } from '@/services/api/generated';
 import { selectConversation } from '@/store/conversations';
 import { formatTimeOrDay } from '@/utils/date';
@@ -32,7 +32,7 @@ const PREFIX_COLORS = {
 } satisfies Record<string, ColorName>;
 
 function useThreadSummary(thread: Thread) {
-  const role = useUser()?.role;
+  const role = useRole();
   const draft = useAppSelector((state) => state.messageQueue.drafts[thread.id]);
   const unsentMessage = useAppSelector((state) => {
     const messages = state.messageQueue.messages.filter(({ threadId }) => threadId === thread.id);

@@ -1,5 +1,6 @@
-import { getVisibleData, QueryContent } from '@/components/common/QueryContent';
-import { Column, Header, Screen, Skeleton, SkeletonBlock } from '@/design-system';
+import { PendingScreen } from '@/components/common/PendingScreen';
+import { getVisibleData } from '@/components/common/QueryContent';
+import { Column, Skeleton, SkeletonBlock } from '@/design-system';
 
 import { ThreadView } from './ThreadView';
 import { useThread } from './useThread';
@@ -26,10 +27,6 @@ export function ThreadScreen({ threadId }: { threadId: string }) {
   if (thread)
     return <ThreadView thread={thread} isOutdated={query.isError} onRefresh={query.refetch} />;
   return (
-    <Screen header={<Header title="Chat" />}>
-      <QueryContent query={query} subject="this chat" skeleton={<BubblesSkeleton />}>
-        {() => null}
-      </QueryContent>
-    </Screen>
+    <PendingScreen title="Chat" query={query} subject="this chat" skeleton={<BubblesSkeleton />} />
   );
 }

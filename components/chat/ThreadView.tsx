@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { useBlock } from '@/components/moderation/useBlock';
 import { Banner, Divider, ScreenFooter, ScreenFrame, spacing, useGutter } from '@/design-system';
 import { useIsOffline } from '@/hooks/useConnection';
-import { useUser } from '@/hooks/useUser';
+import { useRole } from '@/hooks/useUser';
 import type { Thread } from '@/services/api/generated';
 
 import { BlockedNotice } from './BlockedNotice';
@@ -27,7 +27,7 @@ interface ThreadViewProps {
 
 export function ThreadView({ thread, isOutdated, onRefresh }: ThreadViewProps) {
   const items = useTimeline(thread);
-  const block = useBlock(getOtherPartyId(thread, useUser()?.role));
+  const block = useBlock(getOtherPartyId(thread, useRole()));
   const isOffline = useIsOffline();
   const listRef = useRef<FlashListRef<TimelineItem>>(null);
   const bannerPadding = { paddingHorizontal: useGutter(), paddingBottom: spacing.md };

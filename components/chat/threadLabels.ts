@@ -10,7 +10,7 @@ export function formatSubject({ vehicle, categoryName }: Thread): string {
 }
 
 /** Returns the id by which the user's side blocks the other. */
-export function getOtherPartyId(thread: Thread, role: Role | null | undefined): string {
+export function getOtherPartyId(thread: Thread, role: Role): string {
   return role === 'motorist' ? thread.workshopId : thread.motoristId;
 }
 
@@ -21,7 +21,7 @@ interface ThreadLink {
 }
 
 /** Lists the screens that a thread is about, the most specific first. */
-export function listThreadLinks(thread: Thread, role: Role | null | undefined): ThreadLink[] {
+export function listThreadLinks(thread: Thread, role: Role): ThreadLink[] {
   const links: ThreadLink[] = [];
   if (thread.jobId) {
     links.push({ title: 'View job', icon: 'construct-outline', path: `/jobs/${thread.jobId}` });
@@ -44,7 +44,7 @@ export function listThreadLinks(thread: Thread, role: Role | null | undefined): 
 
 interface PreviewInput {
   thread: Thread;
-  role: Role | null | undefined;
+  role: Role;
   draft: string | undefined;
   /** The thread's first failed message, or else its last pending one. */
   unsentMessage: QueuedMessage | undefined;

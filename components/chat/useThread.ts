@@ -2,6 +2,7 @@ import { useIsFocused } from 'expo-router';
 import { use, useEffect, useState } from 'react';
 
 import type { QueryState } from '@/components/common/QueryContent';
+import { useIsOffline } from '@/hooks/useConnection';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { useUser } from '@/hooks/useUser';
 import type { Thread } from '@/services/api/generated';
@@ -15,7 +16,7 @@ export function useThread(threadId: string): QueryState<Thread> {
   const threadSync = use(ThreadSyncContext);
   const role = useUser()?.role;
   const thread = useAppSelector((state) => selectConversation(state, threadId).thread);
-  const isOffline = useAppSelector((state) => state.connection.isOffline);
+  const isOffline = useIsOffline();
   const isSocketConnected = useAppSelector((state) => state.connection.isSocketConnected);
   const isInForeground = useAppSelector((state) => state.api.config.focused);
   const isVisible = useIsFocused() && isInForeground;

@@ -1,15 +1,16 @@
 import { shallowEqual } from 'react-redux';
 
+import { useToday } from '@/hooks/useClock';
 import { useAppSelector } from '@/hooks/useStore';
 import { useUser } from '@/hooks/useUser';
 import type { Thread } from '@/services/api/generated';
 import { selectConversation } from '@/store/conversations';
-import { getToday } from '@/utils/date';
 
 import { buildTimeline, type TimelineItem } from './timeline';
 
 export function useTimeline(thread: Thread): TimelineItem[] {
   const user = useUser();
+  const today = useToday();
   const messages = useAppSelector((state) => selectConversation(state, thread.id).history.messages);
   const otherRole = user?.role === 'motorist' ? 'workshop' : 'motorist';
   const liveReadSequence = useAppSelector(
@@ -26,6 +27,6 @@ export function useTimeline(thread: Thread): TimelineItem[] {
     queuedMessages,
     user,
     otherPartyReadSequence,
-    today: getToday(),
+    today,
   });
 }

@@ -22,6 +22,10 @@ const QUOTE_STATUSES: Record<QuoteStatus, StatusLabel> = {
   withdrawn: { label: 'Withdrawn', tone: 'neutral' },
 };
 
+export function isAcceptable(quote: Quote): boolean {
+  return quote.status === 'pending' && !quote.isExpired;
+}
+
 export function getQuoteStatus(quote: Quote): StatusLabel {
   return quote.isExpired ? { label: 'Expired', tone: 'error' } : QUOTE_STATUSES[quote.status];
 }

@@ -1,6 +1,6 @@
 import { Redirect } from 'expo-router';
 
-import { MissingRowScreen } from '@/components/vehicles/MissingRowScreen';
+import { MissingRowScreen } from '@/components/common/MissingRowScreen';
 import { flattenPages } from '@/services/api/paging';
 import {
   useServiceRecordPagesInfiniteQuery,

@@ -1,11 +1,10 @@
 import { router } from 'expo-router';
 
 import { ExpiryBanner } from '@/components/vehicles/ExpiryBanner';
-import { formatYearAndMileage } from '@/components/vehicles/vehicleDetails';
 import { Column, IconButton, PlateChip, Row, StatTile, Text } from '@/design-system';
 import type { ServiceRecordPage, Vehicle } from '@/services/api/generated';
 import { formatPrice } from '@/utils/price';
-import { formatVehicleName } from '@/utils/vehicle';
+import { formatYearAndMileage, formatVehicleName } from '@/utils/vehicle';
 
 import { formatLastService } from './records';
 

@@ -4,8 +4,8 @@ import { toast } from 'sonner-native';
 
 import { FormDateField, FormPriceField, FormTextField } from '@/components/forms/FormFields';
 import { useLeaveGuard } from '@/components/forms/useLeaveGuard';
-import { useToday } from '@/components/vehicles/useToday';
 import { Button, goBack, Header, Screen } from '@/design-system';
+import { useToday } from '@/hooks/useClock';
 import { useSubmit } from '@/hooks/useSubmit';
 import type { ServiceRecord } from '@/services/api/generated';
 import { LIMITS } from '@/services/api/limits.generated';

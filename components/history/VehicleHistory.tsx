@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 
 import { PagedList } from '@/components/common/PagedList';
-import { useToday } from '@/components/vehicles/useToday';
 import {
   Button,
   EmptyState,
@@ -12,6 +11,7 @@ import {
   ScreenFrame,
   Section,
 } from '@/design-system';
+import { useToday } from '@/hooks/useClock';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { REFETCH_OPTIONS } from '@/services/api/base';
 import type { Vehicle } from '@/services/api/generated';

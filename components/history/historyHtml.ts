@@ -1,10 +1,9 @@
-import { formatYearAndMileage } from '@/components/vehicles/vehicleDetails';
 import { LOGO_PATH } from '@/design-system/tokens/logo';
 import type { ServiceRecord } from '@/services/api/generated';
 import { formatDate } from '@/utils/date';
 import { formatPrice } from '@/utils/price';
 import { formatInteger } from '@/utils/text';
-import { formatMileage, formatVehicleName } from '@/utils/vehicle';
+import { formatYearAndMileage, formatMileage, formatVehicleName } from '@/utils/vehicle';
 
 import { buildHistoryCss } from './historyCss';
 import { formatSource, getWarrantyMark, type HistoryExport } from './records';

@@ -1,7 +1,7 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet } from 'react-native';
 
-import { CarDrawing } from '@/components/auth/CarDrawing';
+import { CarDrawing } from '@/components/common/CarDrawing';
 import { Card, Column, IconDisc, radii, Row, spacing, Text, useColors } from '@/design-system';
 
 const STEPS = [

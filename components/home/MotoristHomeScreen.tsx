@@ -16,6 +16,7 @@ import {
   TabHeader,
   Tile,
 } from '@/design-system';
+import { useNow } from '@/hooks/useClock';
 import { useUser } from '@/hooks/useUser';
 import { useListVehiclesQuery } from '@/services/api/vehicles';
 
@@ -25,6 +26,7 @@ import { useActivityQuery } from './useActivityQuery';
 
 export function MotoristHomeScreen() {
   const user = useUser();
+  const greeting = getGreeting(useNow());
   const activityQuery = useActivityQuery();
   const activity = activityQuery.currentData;
   const vehicles = useListVehiclesQuery().data?.items;
@@ -32,7 +34,7 @@ export function MotoristHomeScreen() {
     <Screen
       header={
         <TabHeader
-          overline={getGreeting()}
+          overline={greeting}
           title={user?.displayName ?? ''}
           action={
             <Row>

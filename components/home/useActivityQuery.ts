@@ -1,4 +1,5 @@
 import type { QueryState } from '@/components/common/QueryContent';
+import { useNow } from '@/hooks/useClock';
 import { REFETCH_OPTIONS } from '@/services/api/base';
 import type { Job } from '@/services/api/generated';
 import { flattenPages } from '@/services/api/paging';
@@ -24,6 +25,7 @@ export function useActivityQuery(): QueryState<Activity> {
   const items = listAttentionItems(
     [...flattenPages(activeJobsQuery.currentData), ...closedJobs],
     flattenPages(requestsQuery.currentData),
+    useNow(),
   );
   const lastJob = closedJobs.find(({ status }) => status === 'collected');
   const isLoaded = queries.every((query) => query.currentData);

@@ -24,7 +24,7 @@ export function ImportConfirmation({ code, result }: { code: string; result: Ide
   const save = useAction(async () => {
     if (!selection) return toast.error('Choose at least one item to save.');
     await confirmImport({ identityConfirmationInput: { code, plates, includeLicence } }).unwrap();
-    toast.success(`Saved ${selection}`);
+    toast.success(`Saved ${selection}.`);
     router.dismissTo('/vehicles');
     const savedVehicles = result.vehicles.filter(({ plate }) => plates.includes(plate));
     if (savedVehicles.some(({ roadTaxExpiry }) => roadTaxExpiry)) promptForNotifications('expiry');

@@ -2,7 +2,7 @@ import * as Linking from 'expo-linking';
 import { router } from 'expo-router';
 import { Platform } from 'react-native';
 
-import { useAction } from '@/hooks/useAction';
+import { useAction, useShowError } from '@/hooks/useAction';
 import { useDevice } from '@/hooks/useRuntime';
 import { useGetCatalogQuery } from '@/services/api/catalog';
 import { useStartIdentityImportMutation } from '@/services/api/identity';
@@ -13,12 +13,18 @@ const RETURN_PATH = '/identity/return';
 export function useIdentityImport() {
   const { links } = useDevice();
   const isAvailable = useGetCatalogQuery().data?.providers.identity ?? false;
+  const showError = useShowError();
   const [start] = useStartIdentityImportMutation();
 
-  const { run, isRunning } = useAction(async () => {
+  async function openSignIn() {
     const returnUrl = Linking.createURL(RETURN_PATH.slice(1));
     const { url } = await start({ identityStartInput: { returnUrl } }).unwrap();
-    const returnLink = await links.openAuthSession(url, returnUrl);
+    return links.openAuthSession(url, returnUrl);
+  }
+
+  const { run, isRunning } = useAction(async () => {
+    // After a failure, the toast gives the cause and the return route offers manual entry.
+    const returnLink = await openSignIn().catch(showError);
     // Android also delivers the link to the router, which opens the route by itself.
     if (returnLink && Platform.OS === 'android') return;
     const params = returnLink ? Linking.parse(returnLink).queryParams : null;

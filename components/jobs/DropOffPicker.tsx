@@ -1,3 +1,4 @@
+import { useNow } from '@/hooks/useClock';
 import type { OpeningHours } from '@/services/api/generated';
 
 import { SlotPicker } from './SlotPicker';
@@ -14,13 +15,14 @@ interface DropOffPickerProps {
 }
 
 export function DropOffPicker({ openingHours, earliestDate, ...pickerProps }: DropOffPickerProps) {
+  const now = useNow();
   return (
     <SlotPicker
       {...pickerProps}
       label="Drop-off time"
       hint="Either of you can change it until work starts."
       noTimeLabel="Arrange in chat"
-      days={listSlotDays({ openingHours, earliestDate, after: new Date() })}
+      days={listSlotDays({ openingHours, earliestDate, after: now })}
     />
   );
 }

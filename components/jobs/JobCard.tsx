@@ -13,6 +13,8 @@ import {
   StatusPill,
   Text,
 } from '@/design-system';
+import { useNow } from '@/hooks/useClock';
+import { useRole } from '@/hooks/useUser';
 import type { Job } from '@/services/api/generated';
 import { formatPrice } from '@/utils/price';
 import { joinParts } from '@/utils/text';
@@ -20,8 +22,6 @@ import { formatVehicleName } from '@/utils/vehicle';
 
 import { getTotalCents, isActive, isAwaitingRating, JOB_STAGES } from './jobState';
 import { formatNextTime, getJobPill, getOtherPartyName } from './jobText';
-import { useNow } from './useNow';
-import { useRole } from './useRole';
 
 interface JobCardProps {
   job: Job;

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { getVisibleData, QueryContent } from '@/components/common/QueryContent';
-import { Header, Screen } from '@/design-system';
+import { PendingScreen } from '@/components/common/PendingScreen';
+import { getVisibleData } from '@/components/common/QueryContent';
 import { useLiveQueryOptions } from '@/hooks/useConnection';
 import type { Job } from '@/services/api/generated';
 import { useGetJobQuery } from '@/services/api/repairs';
@@ -19,11 +19,5 @@ export function JobLoader({ id, title, children }: JobLoaderProps) {
   const query = useGetJobQuery({ id }, useLiveQueryOptions());
   const job = getVisibleData(query);
   if (job) return children(job, query.refetch);
-  return (
-    <Screen header={<Header title={title} />}>
-      <QueryContent query={query} subject="this job">
-        {() => null}
-      </QueryContent>
-    </Screen>
-  );
+  return <PendingScreen title={title} query={query} subject="this job" />;
 }

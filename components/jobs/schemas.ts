@@ -3,10 +3,10 @@ import { z } from 'zod';
 import { LIMITS } from '@/services/api/limits.generated';
 import { formatPrice } from '@/utils/price';
 import {
+  buildHoursSchema,
   buildMileageSchema,
   buildPriceSchema,
   buildTextSchema,
-  buildWholeNumberSchema,
   requireNumber,
 } from '@/utils/validation';
 
@@ -38,7 +38,7 @@ export const delaySchema = z.object({
 export const changeOrderSchema = z.object({
   description: buildTextSchema(ChangeOrderInput.description, 'Describe the extra work.'),
   priceCents: requireNumber(buildPriceSchema(ChangeOrderInput.priceCents), 'Enter a price.'),
-  extraHours: buildWholeNumberSchema(ChangeOrderInput.extraHours, /h(?:ours?|rs?)?$/i),
+  extraHours: buildHoursSchema(ChangeOrderInput.extraHours),
   photoUris: z.array(z.string()),
 });
 

@@ -1,14 +1,10 @@
 import type { OpeningHours } from '@/services/api/generated';
-import { addDaysToDate, getWeekday, toDate, toTimeOfDay } from '@/utils/date';
+import { addDaysToDate, getWeekday, HALF_HOURS, toDate, toTimeOfDay } from '@/utils/date';
 
 const OFFERED_DAY_COUNT = 28;
 
 /** The server takes any time for a workshop with no stated hours; the app offers daytime. */
 const DEFAULT_PERIOD = { opensAt: '08:00', closesAt: '20:00' };
-
-const HALF_HOURS = Array.from({ length: 24 }, (_, hour) => String(hour).padStart(2, '0')).flatMap(
-  (hour) => [`${hour}:00`, `${hour}:30`],
-);
 
 export interface SlotDay {
   date: string;

@@ -1,4 +1,4 @@
-import { PageIntro } from '@/components/auth/PageIntro';
+import { PageIntro } from '@/components/common/PageIntro';
 import { NotFoundScreen } from '@/components/shell/NotFoundScreen';
 import { Card, Header, Screen, spacing, Text } from '@/design-system';
 import { useExternalApps } from '@/hooks/useExternalApps';

@@ -55,6 +55,7 @@ function ReportForm({ onSent, ...subject }: Subject & { onSent: () => void }) {
         name="details"
         label="Details (optional)"
         multiline
+        autoCapitalize="sentences"
         characterLimit={LIMITS.ReportInput.details.maxLength}
       />
       <Button label="Send report" isLoading={isSubmitting} onPress={submit} />

@@ -9,7 +9,8 @@ import {
   SectionLabel,
 } from '@/design-system';
 import { useAction } from '@/hooks/useAction';
-import { useUser } from '@/hooks/useUser';
+import { useToday } from '@/hooks/useClock';
+import { useRole } from '@/hooks/useUser';
 import type { Notification } from '@/services/api/generated';
 import { useMarkNotificationsReadMutation } from '@/services/api/notifications';
 import { flattenPages } from '@/services/api/paging';
@@ -26,14 +27,15 @@ export function InboxScreen() {
   const openNotification = useOpenNotification();
   const [markRead] = useMarkNotificationsReadMutation();
   const markAllRead = useAction(() => markRead({ notificationReadInput: {} }).unwrap());
-  const isWorkshop = useUser()?.role === 'workshop';
+  const isWorkshop = useRole() === 'workshop';
+  const today = useToday();
   const dates = flattenPages(query.currentData).map(({ createdAt }) => toDate(createdAt));
 
   function renderRow(notification: Notification, index: number) {
     const date = toDate(notification.createdAt);
     return (
       <Column gap="sm">
-        {date !== dates[index - 1] && <SectionLabel>{formatDay(date)}</SectionLabel>}
+        {date !== dates[index - 1] && <SectionLabel>{formatDay(date, today)}</SectionLabel>}
         <NotificationCard
           notification={notification}
           onPress={() => openNotification(notification)}

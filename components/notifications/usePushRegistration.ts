@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 
+import { useIsOffline } from '@/hooks/useConnection';
 import { useDevice } from '@/hooks/useRuntime';
 import { useAppSelector } from '@/hooks/useStore';
 import { useGetCatalogQuery } from '@/services/api/catalog';
@@ -14,7 +15,7 @@ export function usePushRegistration(): { canReceivePushes: boolean } {
   const isGranted = useNotificationPermission().status === 'granted';
   const hasGateway = useGetCatalogQuery().data?.providers.push ?? false;
   const isConnected = useAppSelector((state) => state.connection.isSocketConnected);
-  const isOffline = useAppSelector((state) => state.connection.isOffline);
+  const isOffline = useIsOffline();
   const [pushToken, setPushToken] = useState<PushTokenInput | 'unavailable'>();
   const [registerToken, registration] = useSetPushTokenMutation();
 

@@ -11,13 +11,11 @@ interface PhotoSourceSheetProps extends SheetProps {
 }
 
 export function PhotoSourceSheet({ isOpen, onClose, maxCount, onPick }: PhotoSourceSheetProps) {
-  const { openSettings } = useExternalApps();
+  const { showPermissionError } = useExternalApps();
 
   function handleResult(result: string[] | 'denied') {
     if (result === 'denied') {
-      toast.error('Allow camera access to take a photo.', {
-        action: { label: 'Open Settings', onClick: openSettings },
-      });
+      showPermissionError('Allow camera access to take a photo.');
     } else if (result.length > 0) {
       onPick(result);
     }

@@ -1,3 +1,4 @@
+import { StatusBar } from 'expo-status-bar';
 import { useState } from 'react';
 import { Modal, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -75,7 +76,8 @@ export function PhotoViewer({ uris, initialIndex = 0, onClose }: PhotoViewerProp
 
   return (
     <Modal aria-label="Photos" animationType="fade" statusBarTranslucent onRequestClose={onClose}>
-      <GestureHandlerRootView style={styles.canvas}>
+      <StatusBar style="light" />
+      <GestureHandlerRootView style={styles.canvas} onAccessibilityEscape={onClose}>
         {uri && <ZoomablePhoto key={uri} uri={uri} label={`Photo ${position}`} onSwipe={moveBy} />}
         <View style={[styles.close, { top: insets.top + spacing.md }]}>
           <IconButton icon="close" label="Close photo" onPress={onClose} />

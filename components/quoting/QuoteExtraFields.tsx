@@ -3,8 +3,8 @@ import { type Control, useController } from 'react-hook-form';
 import { PARTS_GRADE_LABELS } from '@/components/common/statuses';
 import { FormDateField, FormPriceField, FormTextField } from '@/components/forms/FormFields';
 import { ChipGroup, Field, SectionLabel } from '@/design-system';
+import { useToday } from '@/hooks/useClock';
 import type { PartsGrade, QuoteInput } from '@/services/api/generated';
-import { getToday } from '@/utils/date';
 
 import type { QuoteFormValues } from './quoteForm';
 
@@ -20,6 +20,7 @@ export function QuoteExtraFields({
   control: Control<QuoteFormValues, unknown, QuoteInput>;
 }) {
   const { field: grade } = useController({ control, name: 'partsGrade' });
+  const today = useToday();
   return (
     <>
       <SectionLabel>Breakdown (optional)</SectionLabel>
@@ -53,7 +54,7 @@ export function QuoteExtraFields({
         name="earliestDropOffDate"
         label="Earliest drop-off"
         placeholder="Any day"
-        minimumDate={getToday()}
+        minimumDate={today}
         isClearable
       />
     </>

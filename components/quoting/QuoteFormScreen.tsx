@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useForm, useFormState } from 'react-hook-form';
 import { toast } from 'sonner-native';
 
-import { QueryContent } from '@/components/common/QueryContent';
+import { PendingScreen } from '@/components/common/PendingScreen';
 import { FormDateField, FormPriceField, FormTextField } from '@/components/forms/FormFields';
 import { useLeaveGuard } from '@/components/forms/useLeaveGuard';
 import {
@@ -20,11 +20,12 @@ import {
   Text,
 } from '@/design-system';
 import { useClientId } from '@/hooks/useClientId';
+import { useToday } from '@/hooks/useClock';
 import { useSubmit } from '@/hooks/useSubmit';
 import type { Quote, RepairRequest } from '@/services/api/generated';
 import { LIMITS } from '@/services/api/limits.generated';
 import { useCreateQuoteMutation, useGetRequestQuery } from '@/services/api/repairs';
-import { getToday, toDate } from '@/utils/date';
+import { toDate } from '@/utils/date';
 import { formatVehicleWithYear } from '@/utils/vehicle';
 
 import { HoursField } from './HoursField';
@@ -32,10 +33,11 @@ import { QuoteExtraFields } from './QuoteExtraFields';
 import { buildBlankValues, quoteSchema, toTemplateValues } from './quoteForm';
 import { RecentQuotes } from './RecentQuotes';
 
-const header = <Header title="Send a quote" />;
+const TITLE = 'Send a quote';
 
 function QuoteForm({ request }: { request: RepairRequest }) {
   const id = useClientId();
+  const today = useToday();
   const [createQuote] = useCreateQuoteMutation();
   const [showsExtraFields, setShowsExtraFields] = useState(false);
   const form = useForm({
@@ -46,7 +48,7 @@ function QuoteForm({ request }: { request: RepairRequest }) {
   const leaveGuard = useLeaveGuard(useFormState({ control }).isDirty);
   const { submit, isSubmitting } = useSubmit(form, async (quoteInput) => {
     await createQuote({ id: request.id, quoteInput: { ...quoteInput, id } }).unwrap();
-    toast.success('Quote sent');
+    toast.success('Quote sent.');
     leaveGuard.allowLeaving();
     goBack();
   });
@@ -59,7 +61,7 @@ function QuoteForm({ request }: { request: RepairRequest }) {
 
   return (
     <Screen
-      header={header}
+      header={<Header title={TITLE} />}
       gap="lg"
       footer={<Button label="Send quote" isLoading={isSubmitting} onPress={submit} />}
     >
@@ -86,14 +88,10 @@ function QuoteForm({ request }: { request: RepairRequest }) {
         label="Note"
         placeholder="What the price covers"
         multiline
+        autoCapitalize="sentences"
         characterLimit={LIMITS.QuoteInput.note.maxLength}
       />
-      <FormDateField
-        control={control}
-        name="validUntil"
-        label="Valid until"
-        minimumDate={getToday()}
-      />
+      <FormDateField control={control} name="validUntil" label="Valid until" minimumDate={today} />
       {showsExtraFields ? (
         <QuoteExtraFields control={control} />
       ) : (
@@ -116,11 +114,5 @@ export function QuoteFormScreen({ requestId }: { requestId: string }) {
   const query = useGetRequestQuery({ id: requestId });
   // The form stays even if the request closes, so that sending explains why and nothing typed vanishes.
   if (query.currentData) return <QuoteForm request={query.currentData} />;
-  return (
-    <Screen header={header}>
-      <QueryContent query={query} subject="this request">
-        {() => null}
-      </QueryContent>
-    </Screen>
-  );
+  return <PendingScreen title={TITLE} query={query} subject="this request" />;
 }

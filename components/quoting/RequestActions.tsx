@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 
+import { isAcceptable } from '@/components/common/statuses';
 import { Button, ButtonRow } from '@/design-system';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { useOpenThread } from '@/hooks/useOpenThread';
@@ -12,7 +13,7 @@ export function RequestActions({ request }: { request: RepairRequest }) {
   const { ownQuote } = request;
   const openThread = useOpenThread();
   const withdrawSheet = useDisclosure();
-  const hasValidQuote = ownQuote?.status === 'pending' && !ownQuote.isExpired;
+  const hasValidQuote = ownQuote !== undefined && isAcceptable(ownQuote);
 
   return (
     <>

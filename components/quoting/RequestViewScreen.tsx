@@ -18,6 +18,7 @@ import {
   StatusPill,
   Text,
 } from '@/design-system';
+import { useNow } from '@/hooks/useClock';
 import { useLiveQueryOptions } from '@/hooks/useConnection';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import type { RepairRequest } from '@/services/api/generated';
@@ -30,8 +31,8 @@ import { RequestActions } from './RequestActions';
 import { RequestFacts } from './RequestFacts';
 import { useIsApproved } from './useIsApproved';
 
-function getStatus({ status, job, expiresAt }: RepairRequest): StatusLabel {
-  if (status === 'open') return { label: formatTimeLeft(expiresAt), tone: 'brand' };
+function getStatus({ status, job, expiresAt }: RepairRequest, now: Date): StatusLabel {
+  if (status === 'open') return { label: formatTimeLeft(expiresAt, now), tone: 'brand' };
   if (job) return { label: 'Booked with you', tone: 'success' };
   const labels = {
     accepted: 'Went to another workshop',
@@ -43,11 +44,12 @@ function getStatus({ status, job, expiresAt }: RepairRequest): StatusLabel {
 
 function RequestContent({ request }: { request: RepairRequest }) {
   const { vehicle, ownQuote } = request;
+  const status = getStatus(request, useNow());
   return (
     <>
       <ApprovalBanner />
       <Row>
-        <StatusPill {...getStatus(request)} />
+        <StatusPill {...status} />
       </Row>
       <Text variant="title" role="heading">
         {request.categoryName}

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 
 import { PagedList } from '@/components/common/PagedList';
-import { getQuoteStatus } from '@/components/common/statuses';
+import { getQuoteStatus, isAcceptable } from '@/components/common/statuses';
 import {
   Button,
   ButtonRow,
@@ -36,7 +36,7 @@ type Filter = (typeof FILTERS)[number]['value'];
 
 function SentQuoteCard({ quote, onWithdraw }: { quote: Quote; onWithdraw: () => void }) {
   const { request } = quote;
-  const isPending = quote.status === 'pending' && !quote.isExpired;
+  const isPending = isAcceptable(quote);
   const title = joinParts(request && formatVehicleName(request.vehicle), request?.categoryName);
   const open = () =>
     router.push(request?.jobId ? `/jobs/${request.jobId}` : `/requests/${quote.requestId}`);

@@ -10,7 +10,7 @@ export function WithdrawSheet({ quote, ...sheetProps }: SheetProps & { quote: Qu
   const [withdrawQuote] = useWithdrawQuoteMutation();
   const withdraw = useAction(async () => {
     await withdrawQuote({ id: quote.id }).unwrap().finally(sheetProps.onClose);
-    toast.success('Quote withdrawn');
+    toast.success('Quote withdrawn.');
   });
   return (
     <ConfirmSheet

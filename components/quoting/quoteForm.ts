@@ -4,6 +4,7 @@ import type { PartsGrade, Quote, QuoteInput } from '@/services/api/generated';
 import { LIMITS } from '@/services/api/limits.generated';
 import { formatAmount, formatPrice } from '@/utils/price';
 import {
+  buildHoursSchema,
   buildPriceSchema,
   buildTextSchema,
   buildWholeNumberSchema,
@@ -20,10 +21,7 @@ const amountSchema = buildPriceSchema(LIMITS.PriceBreakdown.partsCents);
 export const quoteSchema = z
   .object({
     priceCents: requireNumber(buildPriceSchema(limits.priceCents), 'Enter your price.'),
-    estHours: requireNumber(
-      buildWholeNumberSchema(limits.estHours, /h(?:ours?|rs?)?$/i),
-      'Enter the number of hours.',
-    ),
+    estHours: requireNumber(buildHoursSchema(limits.estHours), 'Enter the number of hours.'),
     note: buildTextSchema(limits.note),
     validUntil: z.string().nullable(),
     partsCents: amountSchema,

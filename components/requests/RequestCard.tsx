@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 
 import { Card, Column, PlateChip, Row, StatusPill, Text } from '@/design-system';
+import { useNow } from '@/hooks/useClock';
 import type { RepairRequest } from '@/services/api/generated';
 import { formatDate, formatTimeLeft, toDate } from '@/utils/date';
 import { formatPrice } from '@/utils/price';
@@ -9,8 +10,8 @@ import { formatVehicleName } from '@/utils/vehicle';
 
 import { getRequestStatus } from './requestStatus';
 
-function getSubtitle({ status, job, createdAt, expiresAt }: RepairRequest): string {
-  if (status === 'open') return formatTimeLeft(expiresAt);
+function getSubtitle({ status, job, createdAt, expiresAt }: RepairRequest, now: Date): string {
+  if (status === 'open') return formatTimeLeft(expiresAt, now);
   return job?.workshopName ?? `Posted ${formatDate(toDate(createdAt))}`;
 }
 
@@ -22,6 +23,7 @@ function getPriceCents({ status, job, lowestPriceCents }: RepairRequest): number
 export function RequestCard({ request }: { request: RepairRequest }) {
   const { vehicle, job } = request;
   const priceCents = getPriceCents(request);
+  const subtitle = getSubtitle(request, useNow());
   return (
     <Card onPress={() => router.push(job ? `/jobs/${job.id}` : `/requests/${request.id}`)}>
       <Row wrap justify="space-between">
@@ -34,7 +36,7 @@ export function RequestCard({ request }: { request: RepairRequest }) {
             {joinParts(formatVehicleName(vehicle), request.categoryName)}
           </Text>
           <Text variant="caption" color="secondary" numberOfLines={2}>
-            {getSubtitle(request)}
+            {subtitle}
           </Text>
         </Column>
         {priceCents ? (

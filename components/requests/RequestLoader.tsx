@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { getVisibleData, QueryContent } from '@/components/common/QueryContent';
-import { Header, Screen } from '@/design-system';
+import { PendingScreen } from '@/components/common/PendingScreen';
+import { getVisibleData } from '@/components/common/QueryContent';
 import { useLiveQueryOptions } from '@/hooks/useConnection';
 import type { RepairRequest } from '@/services/api/generated';
 import { useGetRequestQuery } from '@/services/api/repairs';
@@ -19,11 +19,5 @@ export function RequestLoader({ id, title, children }: RequestLoaderProps) {
   const query = useGetRequestQuery({ id }, useLiveQueryOptions());
   const request = getVisibleData(query);
   if (request) return children(request, query.refetch);
-  return (
-    <Screen header={<Header title={title} />}>
-      <QueryContent query={query} subject="this request">
-        {() => null}
-      </QueryContent>
-    </Screen>
-  );
+  return <PendingScreen title={title} query={query} subject="this request" />;
 }

@@ -1,4 +1,3 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { DarkTheme, DefaultTheme, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, use } from 'react';
@@ -10,6 +9,7 @@ import {
   IsDarkThemeContext,
   IsOfflineContext,
   radii,
+  SheetProvider,
   typography,
   useColors,
 } from '@/design-system';
@@ -28,7 +28,7 @@ export function AppProviders({ children }: { children: ReactNode }) {
         <KeyboardProvider>
           <ConnectionProvider>
             <IsOfflineContext value={useIsOffline()}>
-              <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+              <SheetProvider>{children}</SheetProvider>
             </IsOfflineContext>
           </ConnectionProvider>
           <Toaster

@@ -28,8 +28,8 @@ export function InvitationSheet({
         </Text>
       </Card>
       <Text color="secondary">
-        Your colleague signs up as a workshop, taps &quot;Join with a code&quot; and enters this.
-        Share it now, as it won&apos;t be shown again.
+        Your colleague signs up as a workshop, taps "Join with a code" and enters this. Share it
+        now, as it won't be shown again.
       </Text>
       <Button icon="share-outline" label="Share code" onPress={shareCode.run} />
     </Sheet>

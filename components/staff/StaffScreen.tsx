@@ -46,8 +46,8 @@ export function StaffScreen() {
       onRefresh={query.refetch}
     >
       <Text color="secondary">
-        Everyone here shares the workshop&apos;s quotes, jobs and chats. Only the owner can invite
-        and remove people.
+        Everyone here shares the workshop's quotes, jobs and chats. Only the owner can invite and
+        remove people.
       </Text>
       <QueryContent query={query} subject="your staff" skeleton={<CardsSkeleton count={2} />}>
         {() => (

@@ -1,4 +1,5 @@
 import { Banner } from '@/design-system';
+import { useToday } from '@/hooks/useClock';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { REFETCH_OPTIONS } from '@/services/api/base';
 import { useListVehiclesQuery } from '@/services/api/vehicles';
@@ -7,7 +8,6 @@ import { joinParts } from '@/utils/text';
 
 import { formatExpiryTitle, getExpiryStatus, listDueExpiries } from './expiry';
 import { RenewalSheet } from './RenewalSheet';
-import { useToday } from './useToday';
 
 /** Names the earliest due date of every vehicle, or of `vehicleId`, and opens the list of all of them. */
 export function ExpiryBanner({ vehicleId }: { vehicleId?: string }) {

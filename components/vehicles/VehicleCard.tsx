@@ -14,11 +14,10 @@ import {
   Text,
 } from '@/design-system';
 import type { Vehicle } from '@/services/api/generated';
-import { formatVehicleName } from '@/utils/vehicle';
+import { formatVehicleName, formatYearAndMileage } from '@/utils/vehicle';
 
 import { EXPIRY_KINDS } from './expiry';
 import { ExpiryRow } from './ExpiryRow';
-import { formatYearAndMileage } from './vehicleDetails';
 
 export function VehicleCard({ vehicle, today }: { vehicle: Vehicle; today: string }) {
   const details = formatYearAndMileage(vehicle);

@@ -21,7 +21,7 @@ export function VehicleFields({ form }: VehicleFieldsProps) {
       autoComplete: 'off',
       autoCorrect: false,
       ...(nextName && {
-        returnKeyType: 'next' as const,
+        enterKeyHint: 'next' as const,
         submitBehavior: 'submit' as const,
         onSubmitEditing: () => form.setFocus(nextName),
       }),

@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
 
+import { MissingRowScreen } from '@/components/common/MissingRowScreen';
 import { REFETCH_OPTIONS } from '@/services/api/base';
 import type { Vehicle } from '@/services/api/generated';
 import { useListVehiclesQuery } from '@/services/api/vehicles';
-
-import { MissingRowScreen } from './MissingRowScreen';
 
 interface VehicleLoaderProps {
   vehicleId: string;

@@ -3,11 +3,11 @@ import { router } from 'expo-router';
 import { QueryContent } from '@/components/common/QueryContent';
 import { useIdentityImport } from '@/components/identity/useIdentityImport';
 import { Button, CardsSkeleton, FadeInView, Header, Screen } from '@/design-system';
+import { useToday } from '@/hooks/useClock';
 import { REFETCH_OPTIONS } from '@/services/api/base';
 import { useListVehiclesQuery } from '@/services/api/vehicles';
 
 import { NoVehicles } from './NoVehicles';
-import { useToday } from './useToday';
 import { VehicleCard } from './VehicleCard';
 
 export function VehiclesScreen() {

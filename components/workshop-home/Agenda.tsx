@@ -2,8 +2,8 @@ import { router } from 'expo-router';
 
 import { getExpectedReadyAt } from '@/components/jobs/jobState';
 import { getMotoristName, getPlateOrName } from '@/components/jobs/jobText';
-import { useNow } from '@/components/jobs/useNow';
 import { ListRow, RowGroup, Section, Text } from '@/design-system';
+import { useNow } from '@/hooks/useClock';
 import type { Job } from '@/services/api/generated';
 import { formatTime, formatTimeOrDay } from '@/utils/date';
 import { joinParts } from '@/utils/text';

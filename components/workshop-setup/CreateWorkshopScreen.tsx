@@ -1,8 +1,8 @@
+import { PendingScreen } from '@/components/common/PendingScreen';
 import { useNotificationPrompt } from '@/components/notifications/useNotificationPrompt';
 import { REFETCH_OPTIONS } from '@/services/api/base';
 import { useGetCatalogQuery } from '@/services/api/catalog';
 
-import { PendingFormScreen } from './PendingFormScreen';
 import { WorkshopFormScreen } from './WorkshopFormScreen';
 
 const TITLE = 'Your workshop';
@@ -11,7 +11,8 @@ const TITLE = 'Your workshop';
 export function CreateWorkshopScreen() {
   const catalogQuery = useGetCatalogQuery(undefined, REFETCH_OPTIONS);
   const promptForNotifications = useNotificationPrompt();
-  if (!catalogQuery.data) return <PendingFormScreen title={TITLE} query={catalogQuery} />;
+  if (!catalogQuery.data)
+    return <PendingScreen title={TITLE} query={catalogQuery} subject="the form" />;
   return (
     <WorkshopFormScreen
       title={TITLE}

@@ -3,7 +3,7 @@ import { useForm } from 'react-hook-form';
 import { toast } from 'sonner-native';
 import { z } from 'zod';
 
-import { PageIntro } from '@/components/auth/PageIntro';
+import { PageIntro } from '@/components/common/PageIntro';
 import { FormTextField } from '@/components/forms/FormFields';
 import { useNotificationPrompt } from '@/components/notifications/useNotificationPrompt';
 import { Button, Header, Screen } from '@/design-system';
@@ -33,7 +33,7 @@ export function JoinWorkshopScreen() {
       footer={<Button label="Join workshop" isLoading={isSubmitting} onPress={submit} />}
     >
       <PageIntro title="Join your team">
-        Ask the workshop&apos;s owner for a code. They make one under Staff in their account.
+        Ask the workshop's owner for a code. They make one under Staff in their account.
       </PageIntro>
       <FormTextField
         control={form.control}
@@ -46,7 +46,7 @@ export function JoinWorkshopScreen() {
         autoCapitalize="characters"
         autoCorrect={false}
         autoComplete="off"
-        returnKeyType="join"
+        enterKeyHint="go"
         onSubmitEditing={submit}
       />
     </Screen>

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
-import { toast } from 'sonner-native';
 
 import { AreaSheet } from '@/components/common/AreaSheet';
 import { Button, ButtonRow, Column, Field } from '@/design-system';
 import { useAction } from '@/hooks/useAction';
 import { useDisclosure } from '@/hooks/useDisclosure';
+import { useExternalApps } from '@/hooks/useExternalApps';
 import { useDevice } from '@/hooks/useRuntime';
 import { getDevicePosition } from '@/services/location';
 import { type Coordinates, SINGAPORE_CENTRE } from '@/utils/distance';
@@ -18,6 +18,7 @@ const STREET_SPAN_KM = 0.6;
 
 export function MapPinField({ control }: { control: WorkshopFormControl }) {
   const { Map } = useDevice();
+  const { showPermissionError } = useExternalApps();
   const { field, fieldState } = useController({ control, name: 'position' });
   const position = field.value;
   const areaSheet = useDisclosure();
@@ -36,7 +37,7 @@ export function MapPinField({ control }: { control: WorkshopFormControl }) {
   const locate = useAction(async () => {
     const devicePosition = await getDevicePosition(true);
     if (devicePosition) placePinAndZoom(devicePosition, STREET_SPAN_KM);
-    else toast.error("Couldn't get your location. Tap the map, or pick an area.");
+    else showPermissionError("Couldn't get your location. Tap the map, or pick an area.");
   });
 
   return (

@@ -1,12 +1,10 @@
 import { router } from 'expo-router';
 
-import { SetupExitButton } from '@/components/account/SetupExitButton';
-import { PageIntro } from '@/components/auth/PageIntro';
+import { SetupHeader } from '@/components/account/SetupHeader';
+import { PageIntro } from '@/components/common/PageIntro';
 import {
   Card,
   ListRow,
-  Logo,
-  Row,
   RowGroup,
   Screen,
   Section,
@@ -22,15 +20,7 @@ const STEPS: TimelineStep[] = [
 
 export function SetupScreen() {
   return (
-    <Screen
-      gap="lg"
-      header={
-        <Row justify="space-between">
-          <Logo size={36} />
-          <SetupExitButton />
-        </Row>
-      }
-    >
+    <Screen gap="lg" header={<SetupHeader />}>
       <PageIntro title="Bring your workshop to Pitkaki">
         Motorists across Singapore describe the problem. You send a price, and they book.
       </PageIntro>

@@ -1,13 +1,7 @@
+import { HALF_HOURS } from '@/utils/date';
 import { ALL_DAY_PERIOD, type OpeningPeriod } from '@/utils/openingHours';
 
-/** Every half hour as HH:MM, then the end of the day. */
-const TIME_STEPS = [
-  ...Array.from({ length: 24 }, (_, hour) => String(hour).padStart(2, '0')).flatMap((hour) => [
-    `${hour}:00`,
-    `${hour}:30`,
-  ]),
-  ALL_DAY_PERIOD.closesAt,
-];
+const TIME_STEPS = [...HALF_HOURS, ALL_DAY_PERIOD.closesAt];
 
 /** Moves one end of `period` to the next time step, unless it would leave the day or reach the other end. */
 export function stepPeriod(

@@ -12,11 +12,11 @@ import {
   SearchField,
   SegmentedControl,
 } from '@/design-system';
+import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { REFETCH_OPTIONS } from '@/services/api/base';
 import { LIMITS } from '@/services/api/limits.generated';
 import { useWorkshopPagesInfiniteQuery } from '@/services/api/workshops';
 
-import { useDebouncedValue } from './useDebouncedValue';
 import { useDirectorySort } from './useDirectorySort';
 import { useServices } from './useServices';
 import { WorkshopCard } from './WorkshopCard';

@@ -1,12 +1,13 @@
 import { Column, Row, Text } from '@/design-system';
+import { useToday } from '@/hooks/useClock';
 import type { OpeningHours } from '@/services/api/generated';
-import { getToday, getWeekday } from '@/utils/date';
+import { getWeekday } from '@/utils/date';
 import { formatOpeningPeriod, formatWeekdayRange, groupOpeningHours } from '@/utils/openingHours';
 
 /** The week's hours, for the inside of a card. It renders nothing when no hours are stated. */
 export function OpeningHoursList({ openingHours }: { openingHours: OpeningHours[] }) {
+  const today = getWeekday(useToday());
   if (openingHours.length === 0) return null;
-  const today = getWeekday(getToday());
   return (
     <Column gap="xs">
       {groupOpeningHours(openingHours).map(({ weekdays, period }) => {

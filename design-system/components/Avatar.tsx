@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 
+import { Text } from './Text';
 import { useColors } from '../theme/theme';
 import { radii } from '../tokens/metrics';
-import { Text } from './Text';
 
 function getInitials(name: string): string {
   const words = name.split(/\s+/).filter((word) => /^[\p{L}\p{N}]/u.test(word));

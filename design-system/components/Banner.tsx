@@ -1,12 +1,12 @@
 import { StyleSheet } from 'react-native';
 
+import { Icon, type IconName } from './Icon';
+import { Column, Row } from './Layout';
+import { Text } from './Text';
 import { ScalePressable } from '../motion/ScalePressable';
 import { useColors } from '../theme/theme';
 import type { Tone } from '../tokens/colors';
 import { radii, spacing } from '../tokens/metrics';
-import { Icon, type IconName } from './Icon';
-import { Column, Row } from './Layout';
-import { Text } from './Text';
 
 interface BannerProps {
   tone: Tone;

@@ -2,13 +2,13 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { Children, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { Icon, type IconName } from './Icon';
+import { Column, Row } from './Layout';
+import { Text } from './Text';
 import { ScalePressable } from '../motion/ScalePressable';
 import { createStyles, useColors } from '../theme/theme';
 import type { ColorName } from '../tokens/colors';
 import { radii, sizes, spacing } from '../tokens/metrics';
-import { Icon, type IconName } from './Icon';
-import { Column, Row } from './Layout';
-import { Text } from './Text';
 
 const STACKED_FONT_SCALE = 1.3;
 

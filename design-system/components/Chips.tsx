@@ -1,13 +1,13 @@
 // Inside a sheet on Android, React Native's own ScrollView loses the gesture to the sheet.
 import { ScrollView } from 'react-native-gesture-handler';
 
+import { Icon, type IconName } from './Icon';
+import { Row } from './Layout';
+import { Text } from './Text';
 import { playSelectionHaptic } from '../motion/haptics';
 import { ScalePressable } from '../motion/ScalePressable';
 import { createStyles, useGutter } from '../theme/theme';
 import { radii, sizes, spacing } from '../tokens/metrics';
-import { Icon, type IconName } from './Icon';
-import { Row } from './Layout';
-import { Text } from './Text';
 
 export interface ChoiceProps<Value> {
   /** Names the group for screen readers. */

@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 
+import { Text } from './Text';
 import { createStyles } from '../theme/theme';
 import { radii } from '../tokens/metrics';
-import { Text } from './Text';
 
 const MAX_SHOWN_COUNT = 99;
 

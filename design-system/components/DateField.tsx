@@ -3,9 +3,9 @@ import { Keyboard } from 'react-native';
 
 import { formatDate, getToday } from '@/utils/date';
 
-import { PlatformInputsContext } from '../theme/platformInputs';
 import type { FieldProps } from './Field';
 import { SelectField } from './SelectField';
+import { PlatformInputsContext } from '../theme/platformInputs';
 
 export interface DateFieldProps extends FieldProps {
   /** A date as YYYY-MM-DD. */

@@ -1,10 +1,11 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
+import { AccessibilityInfo, Platform } from 'react-native';
 
-import { createStyles } from '../theme/theme';
-import { radii, sizes, spacing } from '../tokens/metrics';
 import { Icon } from './Icon';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
+import { createStyles } from '../theme/theme';
+import { radii, sizes, spacing } from '../tokens/metrics';
 
 export interface FieldProps {
   label: string;
@@ -14,6 +15,11 @@ export interface FieldProps {
 }
 
 export function FieldError({ message }: { message: string | undefined }) {
+  // Only Android has live regions.
+  useEffect(() => {
+    if (message && Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+
   if (!message) return null;
   return (
     <Row gap="xs" align="flex-start" role="alert" aria-live="polite">

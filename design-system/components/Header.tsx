@@ -2,10 +2,10 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { sizes } from '../tokens/metrics';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
+import { sizes } from '../tokens/metrics';
 
 /** Returns to the previous screen, or to Home when a link opened this one. */
 export function goBack(): void {

@@ -1,11 +1,11 @@
 import { View } from 'react-native';
 
+import { CountBadge } from './CountBadge';
+import { Icon, type IconName } from './Icon';
 import { ScalePressable } from '../motion/ScalePressable';
 import { createStyles } from '../theme/theme';
 import type { ColorName } from '../tokens/colors';
 import { radii, sizes } from '../tokens/metrics';
-import { CountBadge } from './CountBadge';
-import { Icon, type IconName } from './Icon';
 
 interface IconButtonProps {
   icon: IconName;

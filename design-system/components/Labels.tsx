@@ -1,11 +1,11 @@
 import { View } from 'react-native';
 
-import { createStyles, useColors } from '../theme/theme';
-import type { ColorName, Tone } from '../tokens/colors';
-import { radii, spacing } from '../tokens/metrics';
 import { Icon, type IconName } from './Icon';
 import { Row } from './Layout';
 import { Text } from './Text';
+import { createStyles, useColors } from '../theme/theme';
+import type { ColorName, Tone } from '../tokens/colors';
+import { radii, spacing } from '../tokens/metrics';
 
 /** Hugs its content in a `Row`; in a column, wrap it in one. */
 export function PlateChip({ plate }: { plate: string }) {

@@ -1,15 +1,15 @@
 import { Children, Fragment, type ReactNode, use } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { Card } from './Card';
+import { Icon, IconDisc, type IconName } from './Icon';
+import { Column, Divider, Row } from './Layout';
+import { Text } from './Text';
 import { playSelectionHaptic } from '../motion/haptics';
 import { ScalePressable } from '../motion/ScalePressable';
 import { PlatformInputsContext } from '../theme/platformInputs';
 import { useColors } from '../theme/theme';
 import { spacing } from '../tokens/metrics';
-import { Card } from './Card';
-import { Icon, IconDisc, type IconName } from './Icon';
-import { Column, Divider, Row } from './Layout';
-import { Text } from './Text';
 
 /** A card whose children are separated by hairlines. */
 export function RowGroup({ children }: { children: ReactNode }) {

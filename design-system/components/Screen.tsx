@@ -4,10 +4,10 @@ import { RefreshControl, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { createStyles, useGutter } from '../theme/theme';
-import { spacing, type SpacingName } from '../tokens/metrics';
 import { Banner } from './Banner';
 import { Column } from './Layout';
+import { createStyles, useGutter } from '../theme/theme';
+import { spacing, type SpacingName } from '../tokens/metrics';
 
 export const IsOfflineContext = createContext(false);
 

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
-import { spacing } from '../tokens/metrics';
 import { Column } from './Layout';
 import { Text } from './Text';
+import { spacing } from '../tokens/metrics';
 
 export function SectionLabel({ children }: { children: string }) {
   return (

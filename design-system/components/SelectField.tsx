@@ -1,11 +1,11 @@
 import { View } from 'react-native';
 
-import { ScalePressable } from '../motion/ScalePressable';
-import { sizes, spacing } from '../tokens/metrics';
 import { Field, type FieldProps, useInputBoxStyles } from './Field';
 import { Icon, type IconName } from './Icon';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
+import { ScalePressable } from '../motion/ScalePressable';
+import { sizes, spacing } from '../tokens/metrics';
 
 interface SelectFieldProps extends FieldProps {
   /** The chosen value as the user reads it. */

@@ -8,11 +8,12 @@ import { createContext, type ReactNode, useEffect, useEffectEvent, useRef } from
 import { BackHandler, Keyboard, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { createStyles, useGutter } from '../theme/theme';
-import { radii, spacing } from '../tokens/metrics';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Layout';
+import { useCountOpenSheet } from './SheetProvider';
 import { Text } from './Text';
+import { createStyles, useGutter } from '../theme/theme';
+import { radii, spacing } from '../tokens/metrics';
 
 export const IsInSheetContext = createContext(false);
 
@@ -34,6 +35,7 @@ export function Sheet(props: SheetProps & { title: string; children: ReactNode }
   // The library mishandles dismiss() on a sheet that is not showing.
   const isPresentedRef = useRef(false);
   useAndroidBackButton(isOpen, onClose);
+  useCountOpenSheet(isOpen);
 
   useEffect(() => {
     if (isOpen) {

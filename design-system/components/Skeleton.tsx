@@ -7,10 +7,10 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
-import { useColors } from '../theme/theme';
-import { radii, spacing } from '../tokens/metrics';
 import { Card } from './Card';
 import { Row } from './Layout';
+import { useColors } from '../theme/theme';
+import { radii, spacing } from '../tokens/metrics';
 
 const PULSE_DURATION_MS = 800;
 

@@ -1,9 +1,9 @@
-import { playSelectionHaptic } from '../motion/haptics';
-import { ScalePressable } from '../motion/ScalePressable';
-import { spacing } from '../tokens/metrics';
 import { Icon } from './Icon';
 import { Row } from './Layout';
 import { Text } from './Text';
+import { playSelectionHaptic } from '../motion/haptics';
+import { ScalePressable } from '../motion/ScalePressable';
+import { spacing } from '../tokens/metrics';
 
 const STAR_VALUES = [1, 2, 3, 4, 5];
 

@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '../tokens/metrics';
 import { Button } from './Button';
 import { Card } from './Card';
 import { IconDisc, type IconName } from './Icon';
 import { Text } from './Text';
+import { spacing } from '../tokens/metrics';
 
 interface EmptyStateProps {
   icon: IconName;

@@ -1,13 +1,13 @@
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 
+import type { ChoiceProps } from './Chips';
+import { CountBadge } from './CountBadge';
+import { Text } from './Text';
 import { playSelectionHaptic } from '../motion/haptics';
 import { ScalePressable } from '../motion/ScalePressable';
 import { createStyles } from '../theme/theme';
 import type { ColorName } from '../tokens/colors';
 import { radii, sizes, spacing } from '../tokens/metrics';
-import type { ChoiceProps } from './Chips';
-import { CountBadge } from './CountBadge';
-import { Text } from './Text';
 
 interface TabListProps<Value> extends ChoiceProps<Value> {
   listStyle: StyleProp<ViewStyle>;

@@ -3,15 +3,15 @@ import { TextInput, type TextInputProps, View } from 'react-native';
 
 import { countCodePoints } from '@/utils/text';
 
-import { PlatformInputsContext } from '../theme/platformInputs';
-import { createStyles, useColors } from '../theme/theme';
-import { radii, sizes, spacing } from '../tokens/metrics';
-import { typography } from '../tokens/typography';
 import { Field, type FieldProps, useInputBoxStyles } from './Field';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { IsInSheetContext } from './Sheet';
 import { Text } from './Text';
+import { PlatformInputsContext } from '../theme/platformInputs';
+import { createStyles, useColors } from '../theme/theme';
+import { radii, sizes, spacing } from '../tokens/metrics';
+import { typography } from '../tokens/typography';
 
 /** A text input with the theme's type and no box. Inside a sheet it also moves the sheet. */
 export function BareTextInput({ style, ...rest }: TextInputProps & { ref?: Ref<TextInput> }) {

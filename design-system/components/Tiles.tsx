@@ -1,9 +1,9 @@
 import { StyleSheet } from 'react-native';
 
-import { spacing } from '../tokens/metrics';
 import { Card } from './Card';
 import { IconDisc, type IconName } from './Icon';
 import { Text } from './Text';
+import { spacing } from '../tokens/metrics';
 
 const MAX_LARGE_VALUE_LENGTH = 7;
 

@@ -1,10 +1,10 @@
 import { View } from 'react-native';
 
-import { createStyles } from '../theme/theme';
-import { radii, spacing } from '../tokens/metrics';
 import { Icon } from './Icon';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
+import { createStyles } from '../theme/theme';
+import { radii, spacing } from '../tokens/metrics';
 
 export interface TimelineStep {
   label: string;

@@ -1,10 +1,11 @@
+import { type CSSProperties, type MouseEvent, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+
 import { Icon, radii, useColors } from '@/design-system';
 import type { MapProps } from '@/services/device/Map';
 import { MapOriginDot } from '@/services/device/MapOriginDot';
 import type { Coordinates } from '@/utils/distance';
-import { type CSSProperties, type MouseEvent, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
 
 const KM_PER_DEGREE = 111;
 const PIN_SIZE = 28;

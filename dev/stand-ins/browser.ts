@@ -10,7 +10,15 @@ import { notifications } from './notifications';
 import { sharing } from './sharing';
 import { Switch } from './Switch';
 
+/** Makes a multiline input grow with its text, as it does on a phone. */
+function enableGrowingInputs(): void {
+  const style = document.createElement('style');
+  style.textContent = 'textarea { field-sizing: content; }';
+  document.head.append(style);
+}
+
 export function createBrowserDevice(apiUrl: string): Device {
+  enableGrowingInputs();
   return {
     apiUrl,
     tokenStore: {

@@ -1,5 +1,6 @@
-import type { NotificationAdapter, NotificationPermission } from '@/services/device/notifications';
 import { randomUUID } from 'expo-crypto';
+
+import type { NotificationAdapter, NotificationPermission } from '@/services/device/notifications';
 
 // A browser receives no push. Its state is in localStorage, where a test can arrange it:
 // `notificationPermission`, `pushToken`, and `openedPush`, the data of a push that launched the app.

@@ -86,7 +86,7 @@ test('chat thread', async ({ openApp }) => {
   await expect(getButton(page, 'Open photo').getByRole('img')).toBeVisible();
   await capture(page, 'chat-thread-photo');
 
-  await getButton(page, 'More').click();
+  await getButton(page, 'More options').click();
   await expect(getText(page, 'View workshop')).toBeInViewport();
   await capture(page, 'chat-thread-menu');
 });

@@ -10,8 +10,8 @@ import {
 } from '@reduxjs/toolkit/query/react';
 import { REHYDRATE } from 'redux-persist';
 
-import type { Device } from '../device/types';
 import { getErrorCode } from './errors';
+import type { Device } from '../device/types';
 
 export const CACHE_STORAGE_KEY = 'cache';
 

@@ -1,5 +1,5 @@
-import type { Device } from '../device/types';
 import { api, type Upload } from './generated';
+import type { Device } from '../device/types';
 
 const UPLOAD_TIMEOUT_MS = 120_000;
 

@@ -5,13 +5,13 @@ import { FormTextField } from '@/components/forms/FormFields';
 import { Button, ConfirmSheet } from '@/design-system';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { useSubmit } from '@/hooks/useSubmit';
+import { useRole } from '@/hooks/useUser';
 import type { Job } from '@/services/api/generated';
 import { LIMITS } from '@/services/api/limits.generated';
 
 import { getOtherPartyName, getPlateOrName } from '../jobText';
 import { cancellationSchema } from '../schemas';
 import { useMoveJob } from '../useMoveJob';
-import { useRole } from '../useRole';
 
 export function CancelJobButton({ job }: { job: Job }) {
   const role = useRole();

@@ -1,7 +1,6 @@
 import { Banner } from '@/design-system';
+import { useRole } from '@/hooks/useUser';
 import type { Job } from '@/services/api/generated';
-
-import { useRole } from '../useRole';
 
 export function CancellationBanner({ job }: { job: Job }) {
   const role = useRole();

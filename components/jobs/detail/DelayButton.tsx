@@ -4,6 +4,7 @@ import { useController, useForm } from 'react-hook-form';
 
 import { FormTextField } from '@/components/forms/FormFields';
 import { Button, Sheet } from '@/design-system';
+import { useNow } from '@/hooks/useClock';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { useSubmit } from '@/hooks/useSubmit';
 import type { Job } from '@/services/api/generated';
@@ -14,7 +15,6 @@ import { getMotoristName } from '../jobText';
 import { delaySchema } from '../schemas';
 import { SlotPicker } from '../SlotPicker';
 import { listSlotDays } from '../timeSlots';
-import { useNow } from '../useNow';
 
 export function DelayButton({ job }: { job: Job }) {
   const sheet = useDisclosure();

@@ -1,9 +1,9 @@
 import { ListRow, RowGroup, Sheet, Text } from '@/design-system';
 import { useDisclosure } from '@/hooks/useDisclosure';
+import { useRole } from '@/hooks/useUser';
 import type { Job } from '@/services/api/generated';
 import { formatDayAndTime } from '@/utils/date';
 
-import { useRole } from '../useRole';
 import { DropOffForm } from './DropOffForm';
 
 export function DropOffCard({ job }: { job: Job }) {

@@ -2,12 +2,12 @@ import { useController, useForm } from 'react-hook-form';
 
 import { Button, Text } from '@/design-system';
 import { useSubmit } from '@/hooks/useSubmit';
+import { useRole } from '@/hooks/useUser';
 import type { Job } from '@/services/api/generated';
 import { useSetJobDropOffMutation } from '@/services/api/repairs';
 
 import { DropOffPicker } from '../DropOffPicker';
 import { getOtherPartyName } from '../jobText';
-import { useRole } from '../useRole';
 
 export function DropOffForm({ job, onSaved }: { job: Job; onSaved: () => void }) {
   const role = useRole();

@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 
+import { RepairHeading } from '@/components/common/RepairHeading';
 import { Card, Header, ListRow, RowGroup, Screen, Timeline } from '@/design-system';
 import type { Job } from '@/services/api/generated';
 
 import { PendingChangeOrders } from '../extra-work/PendingChangeOrders';
-import { JobHeading } from '../JobHeading';
 import { isBeforeReady } from '../jobState';
 import { CancelJobButton } from './CancelJobButton';
 import { CancellationBanner } from './CancellationBanner';
@@ -27,7 +27,7 @@ export function MotoristJob({ job, onRefresh }: { job: Job; onRefresh: () => unk
       footer={job.rating ? null : <MotoristFooter job={job} />}
       onRefresh={onRefresh}
     >
-      <JobHeading job={job} title={STATUS_TITLES[job.status]} />
+      <RepairHeading repair={job} title={STATUS_TITLES[job.status]} />
       {job.status === 'cancelled' && <CancellationBanner job={job} />}
       {job.status === 'ready' && <ReadyCard job={job} />}
       {job.rating && <RatingCard title="Your rating" rating={job.rating} />}

@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 
+import { RepairHeading } from '@/components/common/RepairHeading';
 import { Button, Card, Header, ListRow, RowGroup, Screen, Timeline } from '@/design-system';
 import type { Job } from '@/services/api/generated';
 
 import { PendingChangeOrders } from '../extra-work/PendingChangeOrders';
-import { JobHeading } from '../JobHeading';
 import { isBeforeReady } from '../jobState';
 import { getMotoristName } from '../jobText';
 import { CancelJobButton } from './CancelJobButton';
@@ -28,7 +28,7 @@ export function WorkshopJob({ job, onRefresh }: { job: Job; onRefresh: () => unk
       footer={nextStepProps && <Button {...nextStepProps} />}
       onRefresh={onRefresh}
     >
-      <JobHeading job={job} title={STATUS_TITLES[job.status]} />
+      <RepairHeading repair={job} title={STATUS_TITLES[job.status]} />
       {job.status === 'cancelled' && <CancellationBanner job={job} />}
       {job.rating && <RatingCard title={`Rated by ${getMotoristName(job)}`} rating={job.rating} />}
       <PendingChangeOrders job={job} />

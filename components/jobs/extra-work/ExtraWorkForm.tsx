@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useController, useForm, useFormState, useWatch } from 'react-hook-form';
 
+import { RepairHeading } from '@/components/common/RepairHeading';
 import { FormPriceField, FormTextField } from '@/components/forms/FormFields';
 import { useLeaveGuard } from '@/components/forms/useLeaveGuard';
 import { PhotoField } from '@/components/photos/PhotoField';
@@ -13,7 +14,6 @@ import { LIMITS } from '@/services/api/limits.generated';
 import { useCreateChangeOrderMutation } from '@/services/api/repairs';
 import { formatPrice } from '@/utils/price';
 
-import { JobHeading } from '../JobHeading';
 import { getMotoristName } from '../jobText';
 import { changeOrderSchema } from '../schemas';
 
@@ -52,7 +52,7 @@ export function ExtraWorkForm({ job }: { job: Job }) {
       header={<Header title="Extra work" />}
       footer={<Button label="Send for approval" isLoading={isSubmitting} onPress={submit} />}
     >
-      <JobHeading job={job} title="What did you find?" />
+      <RepairHeading repair={job} title="What did you find?" />
       <Text color="secondary">
         You can charge for it only after {getMotoristName(job)} approves it in the app.
       </Text>

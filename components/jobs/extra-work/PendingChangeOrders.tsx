@@ -1,5 +1,6 @@
 import { PhotoGrid } from '@/components/photos/PhotoGrid';
 import { ButtonRow, Card, Column, Row, StatusPill, Text } from '@/design-system';
+import { useRole } from '@/hooks/useUser';
 import type { ChangeOrder, Job } from '@/services/api/generated';
 import {
   useApproveChangeOrderMutation,
@@ -11,7 +12,6 @@ import { formatCount } from '@/utils/text';
 
 import { listPendingChangeOrders } from '../jobState';
 import { PENDING_APPROVAL_LABELS } from '../jobText';
-import { useRole } from '../useRole';
 import { AnswerButton } from './AnswerButton';
 
 /** A card for each piece of extra work that awaits the motorist's answer. */

@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useController, useForm, useWatch } from 'react-hook-form';
 import { toast } from 'sonner-native';
 
+import { RepairHeading } from '@/components/common/RepairHeading';
 import { FormTextField } from '@/components/forms/FormFields';
 import { useLeaveGuard } from '@/components/forms/useLeaveGuard';
 import {
@@ -24,7 +25,6 @@ import { useRateJobMutation } from '@/services/api/repairs';
 import { formatPrice } from '@/utils/price';
 import { joinParts } from '@/utils/text';
 
-import { JobHeading } from '../JobHeading';
 import { getTotalCents } from '../jobState';
 import { formatNextTime } from '../jobText';
 import { ratingSchema } from '../schemas';
@@ -57,7 +57,7 @@ export function RatingForm({ job }: { job: Job }) {
       header={<Header title="Rate job" />}
       footer={<Button label="Send rating" isLoading={isSubmitting} onPress={submit} />}
     >
-      <JobHeading job={job} title="How did it go?" />
+      <RepairHeading repair={job} title="How did it go?" />
       <Card gap="md">
         <Column gap="xs" align="center">
           <Avatar name={job.workshop.name} size={56} />

@@ -2,13 +2,14 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 
 import { QueryContent } from '@/components/common/QueryContent';
+import { isAcceptable } from '@/components/common/statuses';
 import { Button, Column, EmptyState, Header, Row, Screen } from '@/design-system';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import type { Quote, RepairRequest } from '@/services/api/generated';
 import { formatPrice } from '@/utils/price';
 
 import { DistanceSource } from '../quotes/DistanceSource';
-import { CRITERIA, type Criterion, isAcceptable, sortQuotes } from '../quotes/ranking';
+import { CRITERIA, type Criterion, sortQuotes } from '../quotes/ranking';
 import { useAcceptSheet } from '../quotes/useAcceptSheet';
 import { useRankedQuotes } from '../quotes/useRankedQuotes';
 import { RequestLoader } from '../RequestLoader';

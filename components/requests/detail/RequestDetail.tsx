@@ -4,6 +4,7 @@ import { useRef, useState } from 'react';
 import { View } from 'react-native';
 
 import { QueryContent } from '@/components/common/QueryContent';
+import { isAcceptable } from '@/components/common/statuses';
 import {
   Button,
   CardsSkeleton,
@@ -26,7 +27,7 @@ import type { Quote, RepairRequest } from '@/services/api/generated';
 
 import { DistanceSource } from '../quotes/DistanceSource';
 import { QuoteCard } from '../quotes/QuoteCard';
-import { type Criterion, isAcceptable, type RankedQuote, sortQuotes } from '../quotes/ranking';
+import { type Criterion, type RankedQuote, sortQuotes } from '../quotes/ranking';
 import { useAcceptSheet } from '../quotes/useAcceptSheet';
 import { useRankedQuotes } from '../quotes/useRankedQuotes';
 import { isClosed } from '../requestStatus';

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 
-import { ConfirmSheet, IconButton, ListRow, RowGroup, Sheet } from '@/design-system';
+import { MenuButton } from '@/components/common/MenuButton';
+import { ConfirmSheet } from '@/design-system';
 import { useAction } from '@/hooks/useAction';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import type { RepairRequest } from '@/services/api/generated';
@@ -8,7 +9,7 @@ import { useCancelRequestMutation } from '@/services/api/repairs';
 
 export function RequestMenu({ request }: { request: RepairRequest }) {
   const { id, vehicleId } = request;
-  const menu = useDisclosure();
+
   const confirmation = useDisclosure();
   const [cancelRequest] = useCancelRequestMutation();
   const cancel = useAction(() => cancelRequest({ id }).unwrap().finally(confirmation.close));
@@ -16,31 +17,23 @@ export function RequestMenu({ request }: { request: RepairRequest }) {
 
   return (
     <>
-      <IconButton icon="ellipsis-horizontal" label="More options" onPress={menu.open} />
-      <Sheet {...menu.sheetProps} title="Request options">
-        <RowGroup>
-          <ListRow
-            icon="car-outline"
-            title="Service history"
-            subtitle={request.vehicle.plate}
-            onPress={() => {
-              menu.close();
-              router.push(`/vehicles/${vehicleId}`);
-            }}
-          />
-          {request.status === 'open' && (
-            <ListRow
-              isDestructive
-              icon="close-circle-outline"
-              title="Cancel request"
-              onPress={() => {
-                menu.close();
-                confirmation.open();
-              }}
-            />
-          )}
-        </RowGroup>
-      </Sheet>
+      <MenuButton
+        title="Request options"
+        items={[
+          {
+            icon: 'car-outline',
+            title: 'Service history',
+            subtitle: request.vehicle.plate,
+            onPress: () => router.push(`/vehicles/${vehicleId}`),
+          },
+          request.status === 'open' && {
+            icon: 'close-circle-outline',
+            title: 'Cancel request',
+            isDestructive: true,
+            onPress: confirmation.open,
+          },
+        ]}
+      />
       <ConfirmSheet
         {...confirmation.sheetProps}
         isDestructive

@@ -1,13 +1,13 @@
 import { QueryContent } from '@/components/common/QueryContent';
+import { RepairHeading } from '@/components/common/RepairHeading';
 import { JobCard } from '@/components/jobs/JobCard';
 import { PhotoGrid } from '@/components/photos/PhotoGrid';
-import { CardsSkeleton, Column, Fact, PlateChip, Row, Text } from '@/design-system';
+import { CardsSkeleton, Column, Fact, Row } from '@/design-system';
+import { useNow } from '@/hooks/useClock';
 import { useLiveQueryOptions } from '@/hooks/useConnection';
 import type { RepairRequest } from '@/services/api/generated';
 import { useGetJobQuery } from '@/services/api/repairs';
 import { formatDate, formatTimeLeft, toDate } from '@/utils/date';
-import { joinParts } from '@/utils/text';
-import { formatVehicleName } from '@/utils/vehicle';
 
 import { getRequestStatus } from '../requestStatus';
 import { Description } from './Description';
@@ -18,23 +18,16 @@ function getTitle(request: RepairRequest): string {
 }
 
 export function RequestSummary({ request }: { request: RepairRequest }) {
-  const { vehicle, job } = request;
+  const { job } = request;
+  const now = useNow();
   const timeLabel =
     request.status === 'open'
-      ? formatTimeLeft(request.expiresAt)
+      ? formatTimeLeft(request.expiresAt, now)
       : `Posted ${formatDate(toDate(request.createdAt))}`;
   return (
     <Column gap="md">
       <Column gap="sm">
-        <Row>
-          {vehicle.plate ? <PlateChip plate={vehicle.plate} /> : null}
-          <Text fill variant="caption" color="secondary">
-            {joinParts(formatVehicleName(vehicle), request.categoryName)}
-          </Text>
-        </Row>
-        <Text variant="title" role="heading" aria-live="polite">
-          {getTitle(request)}
-        </Text>
+        <RepairHeading repair={request} title={getTitle(request)} />
         <Description text={request.description} />
         <Row wrap gap="md">
           <Fact icon="location-outline" color="secondary" label={request.areaName} />

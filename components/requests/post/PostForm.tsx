@@ -16,8 +16,8 @@ import { AreaField } from './AreaField';
 import { CategoryField } from './CategoryField';
 import { getDescriptionExample } from './descriptionExamples';
 import { buildPostSchema, getDefaultValues, type PostPresets, type PostValues } from './postValues';
+import { PostVehicleFields } from './PostVehicleFields';
 import { usePostRequest } from './usePostRequest';
-import { VehicleFields } from './VehicleFields';
 
 const FIELD_NAMES = [
   ['plate', 'plate number'],
@@ -74,7 +74,7 @@ export function PostForm({ title, catalog, vehicles, presets }: PostFormProps) {
 
   return (
     <Screen header={<Header title={title} />} footer={footer} gap="lg">
-      <VehicleFields form={form} vehicles={vehicles} firstVehicleId={defaultValues.vehicleId} />
+      <PostVehicleFields form={form} vehicles={vehicles} firstVehicleId={defaultValues.vehicleId} />
       <CategoryField
         categories={catalog.categories}
         value={category.field.value}

@@ -1,7 +1,6 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 
-import { QueryContent } from '@/components/common/QueryContent';
-import { Header, Screen } from '@/design-system';
+import { PendingScreen } from '@/components/common/PendingScreen';
 import { REFETCH_OPTIONS } from '@/services/api/base';
 import { useGetCatalogQuery } from '@/services/api/catalog';
 import { useGetRequestQuery } from '@/services/api/repairs';
@@ -41,11 +40,5 @@ export function PostScreen({ vehicleId, category, sourceRequestId }: PostScreenP
     error: failedQueries[0]?.error,
     refetch: () => failedQueries.forEach((query) => void query.refetch()),
   };
-  return (
-    <Screen header={<Header title={TITLE} />}>
-      <QueryContent query={loadState} subject="the form">
-        {() => null}
-      </QueryContent>
-    </Screen>
-  );
+  return <PendingScreen title={TITLE} query={loadState} subject="the form" />;
 }

@@ -1,11 +1,11 @@
-import { getQuoteStatus, PARTS_GRADE_LABELS } from '@/components/common/statuses';
+import { getQuoteStatus, isAcceptable, PARTS_GRADE_LABELS } from '@/components/common/statuses';
 import { Button, ButtonRow, Card, Column, Fact, Row, StatusPill, Text } from '@/design-system';
 import { formatDate } from '@/utils/date';
 import { formatDistance } from '@/utils/distance';
 import { formatPrice } from '@/utils/price';
 import { formatCount } from '@/utils/text';
 
-import { isAcceptable, MARK_LABELS, type RankedQuote } from './ranking';
+import { MARK_LABELS, type RankedQuote } from './ranking';
 import { WorkshopLink } from './WorkshopLink';
 
 interface QuoteCardProps {

@@ -1,3 +1,4 @@
+import { isAcceptable } from '@/components/common/statuses';
 import type { Quote } from '@/services/api/generated';
 import { calculateDistanceKm, type Coordinates } from '@/utils/distance';
 
@@ -39,10 +40,6 @@ export function findWinningCost(costs: number[]): number | null {
   const knownCosts = costs.filter(Number.isFinite);
   const lowestCost = Math.min(...knownCosts);
   return knownCosts.some((cost) => cost > lowestCost) ? lowestCost : null;
-}
-
-export function isAcceptable(quote: Quote): boolean {
-  return quote.status === 'pending' && !quote.isExpired;
 }
 
 /** Adds to each quote its distance from `origin` and its mark. */

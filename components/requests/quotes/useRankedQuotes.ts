@@ -18,15 +18,13 @@ export function useRankedQuotes(request: RepairRequest) {
   const query = useListRequestQuotesQuery({ id: request.id }, useLiveQueryOptions());
   const areas = useGetCatalogQuery().data?.areas ?? [];
   const { position, locate } = useDevicePosition(false);
-  const { openSettings } = useExternalApps();
+  const { showPermissionError } = useExternalApps();
   const origin = getDistanceOrigin(position, request, areas);
 
   const locateAction = useAction(async () => {
     const devicePosition = await locate();
     if (!devicePosition) {
-      toast.error("Couldn't find your location. Check that location access is on.", {
-        action: { label: 'Open Settings', onClick: openSettings },
-      });
+      showPermissionError("Couldn't find your location. Check that location access is on.");
     } else if (!isInSingapore(devicePosition)) {
       toast.info("You're outside Singapore, so we won't measure from there.");
     }

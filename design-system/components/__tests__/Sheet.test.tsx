@@ -1,7 +1,8 @@
-import { render } from '@testing-library/react-native';
-import { BackHandler, Platform } from 'react-native';
+import { isHiddenFromAccessibility, render, screen } from '@testing-library/react-native';
+import { BackHandler, Platform, Text } from 'react-native';
 
 import { Sheet } from '../Sheet';
+import { SheetProvider } from '../SheetProvider';
 
 function pressBackButton(isOpen) {
   const addEventListener = jest.spyOn(BackHandler, 'addEventListener').mockClear();
@@ -22,3 +23,21 @@ test("Android's back button closes an open sheet", () => {
 test('a closed sheet leaves the back button to the navigator', () => {
   expect(pressBackButton(false)).not.toHaveBeenCalled();
 });
+
+test.each([true, false])(
+  'the screen is hidden from screen readers only while a sheet is open (%s)',
+  (isOpen) => {
+    render(
+      <SheetProvider>
+        <Text>Screen</Text>
+        <Sheet isOpen={isOpen} onClose={jest.fn()} title="Confirm">
+          {null}
+        </Sheet>
+      </SheetProvider>,
+    );
+
+    expect(
+      isHiddenFromAccessibility(screen.getByText('Screen', { includeHiddenElements: true })),
+    ).toBe(isOpen);
+  },
+);

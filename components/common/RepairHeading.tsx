@@ -1,16 +1,16 @@
 import { Column, PlateChip, Row, Text } from '@/design-system';
-import type { Job } from '@/services/api/generated';
+import type { Job, RepairRequest } from '@/services/api/generated';
 import { joinParts } from '@/utils/text';
 import { formatVehicleName } from '@/utils/vehicle';
 
 /** The vehicle and category, above a page title. */
-export function JobHeading({ job, title }: { job: Job; title: string }) {
+export function RepairHeading({ repair, title }: { repair: Job | RepairRequest; title: string }) {
   return (
     <Column gap="sm">
       <Row>
-        {job.vehicle.plate ? <PlateChip plate={job.vehicle.plate} /> : null}
+        {repair.vehicle.plate ? <PlateChip plate={repair.vehicle.plate} /> : null}
         <Text fill variant="caption" color="secondary">
-          {joinParts(formatVehicleName(job.vehicle), job.categoryName)}
+          {joinParts(formatVehicleName(repair.vehicle), repair.categoryName)}
         </Text>
       </Row>
       <Text variant="title" role="heading" aria-live="polite" maxFontSizeMultiplier={1.4}>

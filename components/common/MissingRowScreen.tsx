@@ -1,5 +1,6 @@
-import { QueryContent, type QueryState, UnavailableState } from '@/components/common/QueryContent';
 import { Header, Screen } from '@/design-system';
+
+import { QueryContent, type QueryState, UnavailableState } from './QueryContent';
 
 interface MissingRowScreenProps {
   title: string;

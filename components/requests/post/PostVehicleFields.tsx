@@ -14,14 +14,14 @@ const NAME_INPUT_PROPS = {
   autoCorrect: false,
 } as const;
 
-interface VehicleFieldsProps {
+interface PostVehicleFieldsProps {
   form: UseFormReturn<PostValues>;
   vehicles: Vehicle[];
   /** The vehicle whose chip comes first, so that a preset choice is never scrolled out of view. */
   firstVehicleId: string;
 }
 
-export function VehicleFields({ form, vehicles, firstVehicleId }: VehicleFieldsProps) {
+export function PostVehicleFields({ form, vehicles, firstVehicleId }: PostVehicleFieldsProps) {
   const { control } = form;
   const [vehicleId, typedPlate] = useWatch({ control, name: ['vehicleId', 'plate'] });
   const findVehicle = (id: string) => vehicles.find((vehicle) => vehicle.id === id);
@@ -59,7 +59,7 @@ export function VehicleFields({ form, vehicles, firstVehicleId }: VehicleFieldsP
           autoCapitalize="characters"
           autoComplete="off"
           autoCorrect={false}
-          returnKeyType="next"
+          enterKeyHint="next"
           submitBehavior="submit"
           onSubmitEditing={() => form.setFocus('make')}
         />
@@ -73,7 +73,7 @@ export function VehicleFields({ form, vehicles, firstVehicleId }: VehicleFieldsP
               name="make"
               label="Make"
               placeholder="e.g. Toyota"
-              returnKeyType="next"
+              enterKeyHint="next"
               submitBehavior="submit"
               onSubmitEditing={() => form.setFocus('model')}
             />
@@ -85,7 +85,7 @@ export function VehicleFields({ form, vehicles, firstVehicleId }: VehicleFieldsP
               name="model"
               label="Model"
               placeholder="e.g. Corolla"
-              returnKeyType="done"
+              enterKeyHint="done"
             />
           </Column>
         </Row>
