@@ -15,7 +15,7 @@ export function useSocketEvent<Name extends keyof ServerEvents>(
   listener: (payload: Parameters<ServerEvents[Name]>[0]) => void,
 ): void {
   // The library's listener types do not resolve for a generic event name.
-  const socket = useSocket() as Socket | null;
+  const socket: Socket | null = useSocket();
   const handleEvent = useEffectEvent(listener);
   useEffect(() => {
     const forwardEvent: typeof listener = (payload) => handleEvent(payload);

@@ -20,7 +20,12 @@ export function createTestDevice(overrides = {}) {
       openUrl: jest.fn(async () => undefined),
       openSettings: jest.fn(async () => undefined),
     },
-    notifications: { clear: jest.fn(async () => undefined) },
+    notifications: {
+      getPermission: async () => 'undetermined',
+      subscribeToOpenedPushes: () => () => undefined,
+      filterForegroundPushes: () => () => undefined,
+      clear: jest.fn(async () => undefined),
+    },
     sharing: { sharePdf: jest.fn(), shareCsv: jest.fn() },
     Map: () => null,
     DatePicker: () => null,

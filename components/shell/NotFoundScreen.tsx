@@ -9,7 +9,7 @@ export function NotFoundScreen() {
         icon="compass-outline"
         title="This link leads nowhere"
         message="It may be mistyped or out of date."
-        action={{ label: 'Go to Home', onPress: () => router.replace('/') }}
+        action={{ label: 'Go to Home', onPress: () => router.replace('/start') }}
       />
     </Screen>
   );

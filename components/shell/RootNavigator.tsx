@@ -5,16 +5,9 @@ import { useGetCurrentUserQuery } from '@/services/api/account';
 import { REFETCH_OPTIONS } from '@/services/api/base';
 import { useGetCatalogQuery } from '@/services/api/catalog';
 import { useListHotlinesQuery } from '@/services/api/content';
-import type { User } from '@/services/api/generated';
 
+import { getStage } from './stage';
 import { useLiveUpdates } from './useLiveUpdates';
-
-function getStage(user: User | null) {
-  if (!user) return 'signedOut';
-  if (!user.role) return 'registration';
-  if (user.role === 'workshop' && !user.workshopId) return 'workshopSetup';
-  return 'signedIn';
-}
 
 /** Opens the one group of routes that the account's stage allows. Other routes are public. */
 export function RootNavigator() {

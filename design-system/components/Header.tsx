@@ -7,10 +7,10 @@ import { Column, Row } from './Layout';
 import { Text } from './Text';
 import { sizes } from '../tokens/metrics';
 
-/** Returns to the previous screen, or to Home when a link opened this one. */
+/** Returns to the previous screen, or to the first one when a link opened this one. */
 export function goBack(): void {
   if (router.canGoBack()) router.back();
-  else router.replace('/');
+  else router.replace('/start');
 }
 
 interface HeaderProps {

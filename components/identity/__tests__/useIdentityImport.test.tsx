@@ -7,6 +7,7 @@ import { createTestDevice, renderWithRuntime } from '@/test-support/runtime';
 import { useIdentityImport } from '../useIdentityImport';
 
 jest.mock('expo-router', () => ({ router: { push: jest.fn() } }));
+jest.mock('sonner-native', () => ({ toast: { error: jest.fn() } }));
 jest.mock('expo-constants', () => ({
   ...jest.requireActual<object>('expo-constants'),
   __esModule: true,
@@ -21,15 +22,10 @@ function ImportButton() {
   return <Button title="Import" disabled={isImporting} onPress={startImport} />;
 }
 
-/** Runs an import whose browser ends with `returnLink`. */
-async function runImport(returnLink: string | null) {
-  jest
-    .spyOn(globalThis, 'fetch')
-    .mockImplementation(() =>
-      Promise.resolve(
-        Response.json({ url: 'https://id.test/auth', providers: { identity: true } }),
-      ),
-    );
+/** Runs an import whose start has `status` and whose browser ends with `returnLink`. */
+async function runImport(returnLink: string | null, status = 200) {
+  const body = { url: 'https://id.test/auth', providers: { identity: true } };
+  jest.spyOn(globalThis, 'fetch').mockImplementation(async () => Response.json(body, { status }));
   const openAuthSession = jest.fn(() => Promise.resolve(returnLink));
   const device = createTestDevice();
   await renderWithRuntime(<ImportButton />, {
@@ -51,6 +47,12 @@ test("the browser opens the server's URL and returns to the app's link", async (
 
 test('closing the browser opens the return route without a code', async () => {
   await runImport(null);
+
+  expect(router.push).toHaveBeenCalledWith({ pathname: '/identity/return', params: {} });
+});
+
+test('a failed start opens the return route without a code', async () => {
+  await runImport('pitkaki://identity/return?code=ABC', 503);
 
   expect(router.push).toHaveBeenCalledWith({ pathname: '/identity/return', params: {} });
 });
