@@ -34,7 +34,7 @@ export { Text } from './components/Text';
 export { BareTextInput, type TextFieldProps, TextField, SearchField } from './components/TextField';
 export { Tile, StatTile } from './components/Tiles';
 export { type TimelineStep, Timeline, ProgressSteps } from './components/Timeline';
-export { FadeInView } from './motion/FadeInView';
+export { FadeInView, useInitialIds } from './motion/FadeInView';
 export { ScalePressable } from './motion/ScalePressable';
 export { playSelectionHaptic, playSuccessHaptic } from './motion/haptics';
 export {

@@ -8,6 +8,7 @@ import {
   FadeInView,
   spacing,
   useContentPadding,
+  useInitialIds,
   usePullToRefresh,
 } from '@/design-system';
 import { flattenPages, type Page } from '@/services/api/paging';
@@ -37,6 +38,8 @@ interface PagedListProps<Item> {
 /** Fills a `ScreenFrame` with an infinite query: its states, pull to refresh and paging. */
 export function PagedList<Item extends { id: string }>(props: PagedListProps<Item>) {
   const { query, gap = spacing.md } = props;
+  const items = flattenPages(getVisibleData(query));
+  const initialIds = useInitialIds(items);
   const padding = useContentPadding();
   const pullToRefresh = usePullToRefresh(query.refetch);
 
@@ -47,10 +50,10 @@ export function PagedList<Item extends { id: string }>(props: PagedListProps<Ite
   return (
     <FlashList
       {...pullToRefresh}
-      data={flattenPages(getVisibleData(query))}
+      data={items}
       keyExtractor={(item) => item.id}
       renderItem={({ item, index }) => (
-        <FadeInView>
+        <FadeInView isNew={!initialIds.has(item.id)}>
           <View style={{ paddingBottom: gap }}>{props.renderItem(item, index)}</View>
         </FadeInView>
       )}

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 
 import { JobCard } from '@/components/jobs/JobCard';
 import { RequestCard } from '@/components/requests/RequestCard';
-import { Button, FadeInView } from '@/design-system';
+import { Button, FadeInView, useInitialIds } from '@/design-system';
 
 import { HowItWorksCard } from './HowItWorksCard';
 import { QuickPostCard } from './QuickPostCard';
@@ -11,6 +11,7 @@ import type { Activity } from './useActivityQuery';
 const MAX_CARD_COUNT = 2;
 
 export function ActivityCards({ items, lastJob }: Activity) {
+  const initialIds = useInitialIds(items);
   if (items.length === 0) return lastJob ? <QuickPostCard /> : <HowItWorksCard />;
   const hiddenCount = items
     .slice(MAX_CARD_COUNT)
@@ -18,7 +19,7 @@ export function ActivityCards({ items, lastJob }: Activity) {
   return (
     <>
       {items.slice(0, MAX_CARD_COUNT).map((item) => (
-        <FadeInView key={item.id}>
+        <FadeInView key={item.id} isNew={!initialIds.has(item.id)}>
           {'job' in item ? <JobCard job={item.job} /> : <RequestCard request={item.request} />}
         </FadeInView>
       ))}

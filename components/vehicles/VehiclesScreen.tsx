@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 
 import { QueryContent } from '@/components/common/QueryContent';
 import { useIdentityImport } from '@/components/identity/useIdentityImport';
-import { Button, CardsSkeleton, FadeInView, Header, Screen } from '@/design-system';
+import { Button, CardsSkeleton, FadeInView, Header, Screen, useInitialIds } from '@/design-system';
 import { useToday } from '@/hooks/useClock';
 import { REFETCH_OPTIONS } from '@/services/api/base';
 import { useListVehiclesQuery } from '@/services/api/vehicles';
@@ -12,6 +12,7 @@ import { VehicleCard } from './VehicleCard';
 
 export function VehiclesScreen() {
   const query = useListVehiclesQuery(undefined, REFETCH_OPTIONS);
+  const initialIds = useInitialIds(query.currentData?.items ?? []);
   const identityImport = useIdentityImport();
   const today = useToday();
 
@@ -39,7 +40,7 @@ export function VehiclesScreen() {
             <NoVehicles />
           ) : (
             items.map((vehicle) => (
-              <FadeInView key={vehicle.id}>
+              <FadeInView key={vehicle.id} isNew={!initialIds.has(vehicle.id)}>
                 <VehicleCard vehicle={vehicle} today={today} />
               </FadeInView>
             ))

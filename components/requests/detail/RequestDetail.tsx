@@ -20,6 +20,7 @@ import {
   SectionLabel,
   spacing,
   useContentPadding,
+  useInitialIds,
   usePullToRefresh,
 } from '@/design-system';
 import { useOpenThread } from '@/hooks/useOpenThread';
@@ -48,6 +49,7 @@ interface RequestDetailProps {
 
 export function RequestDetail({ request, refetchRequest }: RequestDetailProps) {
   const { query, quotes, origin, locateAction } = useRankedQuotes(request);
+  const initialIds = useInitialIds(quotes);
   const [criterion, setCriterion] = useState<Criterion>('price');
   const [chatQuoteId, setChatQuoteId] = useState<string>();
   const listRef = useRef<FlashListRef<RankedQuote>>(null);
@@ -104,7 +106,7 @@ export function RequestDetail({ request, refetchRequest }: RequestDetailProps) {
         data={sortQuotes(quotes, criterion)}
         keyExtractor={(quote) => quote.id}
         renderItem={({ item: quote }) => (
-          <FadeInView>
+          <FadeInView isNew={!initialIds.has(quote.id)}>
             <View style={{ paddingBottom: spacing.md }}>
               <QuoteCard
                 quote={quote}
