@@ -2082,7 +2082,7 @@ components:
         - dropOffsToday
         - collectionsToday
       properties:
-        openRequestCount: { type: integer }
+        openRequestCount: { type: integer, description: Counting stops at 100. }
         pendingQuoteCount: { type: integer }
         activeJobCount: { type: integer }
         dropOffsToday: { type: array, items: { $ref: '#/components/schemas/Job' } }

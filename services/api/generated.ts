@@ -1416,6 +1416,7 @@ export type ChangeOrderInput = {
   photoUrl?: string | null;
 };
 export type Dashboard = {
+  /** Counting stops at 100. */
   openRequestCount: number;
   pendingQuoteCount: number;
   activeJobCount: number;
