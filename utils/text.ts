@@ -3,6 +3,13 @@ export function formatInteger(value: number): string {
   return String(value).replace(/\B(?=(\d{3})+$)/g, ',');
 }
 
+const MAX_SHOWN_COUNT = 99;
+
+/** Formats "7", or "99+" from 100 on. */
+export function formatCappedCount(count: number): string {
+  return count > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : String(count);
+}
+
 /** Formats "1 quote" or "3 quotes". */
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
   return `${formatInteger(count)} ${count === 1 ? singular : plural}`;

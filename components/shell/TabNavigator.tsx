@@ -13,14 +13,13 @@ import { useUser } from '@/hooks/useUser';
 import { REFETCH_OPTIONS } from '@/services/api/base';
 import { useGetUnreadCountsQuery } from '@/services/api/chat';
 import { useGetDashboardQuery } from '@/services/api/repairs';
-
-const MAX_BADGE_COUNT = 99;
+import { formatCappedCount } from '@/utils/text';
 
 function buildTabOptions(title: string, icon: IconName, activeIcon: IconName, badgeCount = 0) {
-  const badge = badgeCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : badgeCount;
+  const badge = formatCappedCount(badgeCount);
   return {
     title,
-    tabBarAccessibilityLabel: badgeCount > 0 ? `${title}, ${badgeCount}` : title,
+    tabBarAccessibilityLabel: badgeCount > 0 ? `${title}, ${badge}` : title,
     tabBarBadge: badgeCount > 0 ? badge : undefined,
     tabBarIcon: ({ focused }: { focused: boolean }) => (
       <Icon name={focused ? activeIcon : icon} size={24} color={focused ? 'brand' : 'secondary'} />

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 
 import { Card, Row, Skeleton, SkeletonBlock, StatTile } from '@/design-system';
 import type { Dashboard } from '@/services/api/generated';
-import { formatInteger } from '@/utils/text';
+import { formatCappedCount, formatInteger } from '@/utils/text';
 
 const TILES = [
   { label: 'Open requests', field: 'openRequestCount', href: '/requests?tab=open' },
@@ -17,7 +17,10 @@ export function CountTiles({ dashboard }: { dashboard: Dashboard }) {
         <StatTile
           key={field}
           label={label}
-          value={formatInteger(dashboard[field])}
+          // The server stops counting open requests at 100.
+          value={(field === 'openRequestCount' ? formatCappedCount : formatInteger)(
+            dashboard[field],
+          )}
           onPress={() => router.navigate(href)}
         />
       ))}

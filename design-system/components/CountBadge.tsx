@@ -1,10 +1,10 @@
 import { View } from 'react-native';
 
+import { formatCappedCount } from '@/utils/text';
+
 import { Text } from './Text';
 import { createStyles } from '../theme/theme';
 import { radii } from '../tokens/metrics';
-
-const MAX_SHOWN_COUNT = 99;
 
 /** A count of new items. It renders nothing for zero. */
 export function CountBadge({ count }: { count: number }) {
@@ -13,7 +13,7 @@ export function CountBadge({ count }: { count: number }) {
   return (
     <View style={styles.badge}>
       <Text variant="tab" color="onAccent" maxFontSizeMultiplier={1.3} numberOfLines={1}>
-        {count > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : count}
+        {formatCappedCount(count)}
       </Text>
     </View>
   );

@@ -1,5 +1,7 @@
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 
+import { formatCappedCount } from '@/utils/text';
+
 import type { ChoiceProps } from './Chips';
 import { CountBadge } from './CountBadge';
 import { Text } from './Text';
@@ -27,7 +29,9 @@ function TabList<Value extends string>(props: TabListProps<Value>) {
             key={option.value}
             role="tab"
             aria-selected={isSelected}
-            aria-label={option.count ? `${option.label}, ${option.count}` : option.label}
+            aria-label={
+              option.count ? `${option.label}, ${formatCappedCount(option.count)}` : option.label
+            }
             onPress={() => {
               playSelectionHaptic();
               props.onChange(option.value);
