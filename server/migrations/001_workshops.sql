@@ -22,6 +22,8 @@ CREATE TABLE workshops (
 );
 CREATE INDEX workshops_by_rating ON workshops (coalesce(rating_avg, 0) DESC, rating_count DESC, id DESC) WHERE approved;
 CREATE INDEX workshops_by_position ON workshops USING gist (point(lng, lat)) WHERE approved;
+CREATE EXTENSION IF NOT EXISTS pg_trgm;
+CREATE INDEX workshops_by_name ON workshops USING gin (lower(name) gin_trgm_ops) WITH (fastupdate = off) WHERE approved;
 
 CREATE TABLE invitations (
     code_hash text PRIMARY KEY,

@@ -23,8 +23,7 @@ CREATE TABLE requests (
 CREATE INDEX requests_motorist ON requests (motorist_id, created_at DESC, id DESC);
 CREATE INDEX requests_vehicle ON requests (vehicle_id);
 CREATE INDEX requests_open ON requests (created_at DESC, id DESC) WHERE status = 'open';
--- The included columns let the dashboard count open requests from the index alone.
-CREATE INDEX requests_open_expiry ON requests (expires_at) INCLUDE (area, id) WHERE status = 'open';
+CREATE INDEX requests_open_expiry ON requests (expires_at) WHERE status = 'open';
 
 CREATE TABLE quotes (
     id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
@@ -49,6 +48,8 @@ CREATE UNIQUE INDEX quotes_one_pending ON quotes (request_id, workshop_id) WHERE
 CREATE INDEX quotes_request ON quotes (request_id, workshop_id);
 CREATE INDEX quotes_workshop ON quotes (workshop_id, created_at DESC, id DESC);
 CREATE INDEX quotes_workshop_status ON quotes (workshop_id, status, created_at DESC, id DESC);
+-- With jobs_track_record, this gives a workshop's track record without reading either table.
+CREATE INDEX quotes_track_record ON quotes (workshop_id) INCLUDE (id, price_cents) WHERE status = 'accepted';
 
 CREATE TABLE jobs (
     id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
@@ -80,6 +81,8 @@ CREATE INDEX jobs_motorist ON jobs (motorist_id, created_at DESC, id DESC);
 CREATE INDEX jobs_workshop ON jobs (workshop_id, created_at DESC, id DESC);
 CREATE INDEX jobs_workshop_active ON jobs (workshop_id, created_at DESC, id DESC)
     WHERE status IN ('booked', 'in_progress', 'ready');
+CREATE INDEX jobs_track_record ON jobs (workshop_id) INCLUDE (quote_id, final_price_cents, started_at, ready_at, agreed_hours)
+    WHERE status = 'collected';
 CREATE INDEX jobs_vehicle ON jobs (vehicle_id);
 CREATE INDEX jobs_drop_off_unreminded ON jobs (drop_off_at) WHERE status = 'booked' AND drop_off_reminded_at IS NULL;
 

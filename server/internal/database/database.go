@@ -9,6 +9,7 @@ import (
 	"time"
 
 	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/pgtype"
 	"github.com/jackc/pgx/v5/stdlib"
 	"github.com/pressly/goose/v3"
 	"github.com/pressly/goose/v3/lock"
@@ -32,7 +33,7 @@ func Open(ctx context.Context, settings config.Database, clock calendar.Clock) (
 		return nil, nil, fmt.Errorf("parse DATABASE_URL: %w", err)
 	}
 	connectionConfig.ConnectTimeout = cmp.Or(connectionConfig.ConnectTimeout, defaultConnectTimeout)
-	pool := stdlib.OpenDB(*connectionConfig)
+	pool := stdlib.OpenDB(*connectionConfig, stdlib.OptionAfterConnect(sendUUIDsAsText))
 	pool.SetMaxOpenConns(settings.PoolSize)
 	pool.SetMaxIdleConns(settings.PoolSize)
 
@@ -45,6 +46,13 @@ func Open(ctx context.Context, settings config.Database, clock calendar.Clock) (
 		return nil, nil, err
 	}
 	return pool, db, nil
+}
+
+// sendUUIDsAsText avoids a failed binary encoding, with its error message, for each uuid.UUID parameter.
+func sendUUIDsAsText(_ context.Context, connection *pgx.Conn) error {
+	codec := &pgtype.TextFormatOnlyCodec{Codec: pgtype.UUIDCodec{}}
+	connection.TypeMap().RegisterType(&pgtype.Type{Name: "uuid", OID: pgtype.UUIDOID, Codec: codec})
+	return nil
 }
 
 func wrapPool(pool *sql.DB, clock calendar.Clock) (*gorm.DB, error) {

@@ -44,14 +44,23 @@ type TimeKey struct {
 func FindNewestFirst[Row any](
 	query *gorm.DB, request PageRequest, timeColumn, idColumn string, getKey func(Row) TimeKey,
 ) (Page[Row], error) {
+	query, err := OrderNewestFirst(query, request, timeColumn, idColumn)
+	if err != nil {
+		return Page[Row]{}, err
+	}
+	return FindPage(query, request, getKey)
+}
+
+// OrderNewestFirst orders query descending on timeColumn and idColumn, and positions it after the cursor.
+func OrderNewestFirst(query *gorm.DB, request PageRequest, timeColumn, idColumn string) (*gorm.DB, error) {
 	if request.Cursor != nil {
 		key, err := DecodeCursor[TimeKey](*request.Cursor)
 		if err != nil {
-			return Page[Row]{}, err
+			return nil, err
 		}
 		query = query.Where("("+timeColumn+", "+idColumn+") < (?, ?)", key.Time, key.ID)
 	}
-	return FindPage(query.Order(timeColumn+" DESC, "+idColumn+" DESC"), request, getKey)
+	return query.Order(timeColumn + " DESC, " + idColumn + " DESC"), nil
 }
 
 // FindPage runs query, which is already ordered and positioned after the cursor, and encodes the next cursor.

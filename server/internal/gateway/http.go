@@ -14,7 +14,8 @@ import (
 )
 
 const (
-	maxIdleConnections = 64
+	// maxIdleConnections covers the concurrent sends of both push queues, so that a burst reuses its connections.
+	maxIdleConnections = 256
 	maxResponseBytes   = 4 << 10
 )
 

@@ -25,10 +25,7 @@ func (service *Service) GetNotification(ctx context.Context, id uuid.UUID) (mode
 // ListNotifications returns the notifications of the actor and the actor's workshop, newest first.
 func (service *Service) ListNotifications(ctx context.Context, actor model.Actor, request database.PageRequest) (Inbox, error) {
 	db := service.db.WithContext(ctx)
-	page, err := database.FindNewestFirst(filterByRecipient(db, actor), request, "created_at", "id",
-		func(row model.Notification) database.TimeKey {
-			return database.TimeKey{Time: row.CreatedAt, ID: row.ID}
-		})
+	page, err := findInboxPage(db, actor, request)
 	if err != nil {
 		return Inbox{}, err
 	}
@@ -37,6 +34,20 @@ func (service *Service) ListNotifications(ctx context.Context, actor model.Actor
 		return Inbox{}, fmt.Errorf("count unread notifications: %w", err)
 	}
 	return Inbox{Page: page, UnreadCount: int(unreadCount)}, nil
+}
+
+// findInboxPage merges a page of each recipient. One query with OR would sort all of a workshop's notifications.
+func findInboxPage(db *gorm.DB, actor model.Actor, request database.PageRequest) (database.Page[model.Notification], error) {
+	candidates, err := database.OrderNewestFirst(db.Table("notifications").Limit(request.Size()+1), request, "created_at", "id")
+	if err != nil {
+		return database.Page[model.Notification]{}, err
+	}
+	candidates = candidates.Session(&gorm.Session{})
+	query := db.Table("((?) UNION ALL (?)) AS notifications",
+		candidates.Where("user_id = ?", actor.UserID), candidates.Where("workshop_id = ?", actor.WorkshopID))
+	return database.FindPage(query.Order("created_at DESC, id DESC"), request, func(row model.Notification) database.TimeKey {
+		return database.TimeKey{Time: row.CreatedAt, ID: row.ID}
+	})
 }
 
 // MarkRead marks the actor's notifications with the given ids read, or all of them when ids is nil.

@@ -9,13 +9,18 @@ import (
 	"pitkaki/server/internal/model"
 )
 
-const maxAgendaJobCount = 100
+const (
+	maxAgendaJobCount = 100
+	// maxCountedRequests keeps the dashboard's cost independent of the number of open requests.
+	maxCountedRequests = 100
+)
 
 // dueAtSQL is when a started job became ready or is expected to be.
 const dueAtSQL = "COALESCE(jobs.ready_at, jobs.revised_ready_at, jobs.started_at + jobs.agreed_hours * interval '1 hour')"
 
 // Dashboard holds a workshop's counts and today's agenda, earliest first.
 type Dashboard struct {
+	// OpenRequestCount is at most maxCountedRequests.
 	OpenRequestCount  int64
 	PendingQuoteCount int64
 	ActiveJobCount    int64
@@ -36,9 +41,11 @@ func (service *Service) GetDashboard(ctx context.Context, actor model.Actor) (Da
 	ownQuotes := db.Table("quotes").Joins(`JOIN requests AS "Request" ON "Request".id = quotes.request_id`).
 		Where("quotes.workshop_id = ?", actor.WorkshopID)
 
+	awaitingRequests := whereAwaitingQuote(actor, now)(db.Table("requests")).
+		Select("id").Order("created_at DESC, id DESC").Limit(maxCountedRequests)
 	var dashboard Dashboard
 	err := errors.Join(
-		db.Table("requests").Scopes(whereAwaitingQuote(actor, now)).Count(&dashboard.OpenRequestCount).Error,
+		db.Table("(?) AS counted", awaitingRequests).Count(&dashboard.OpenRequestCount).Error,
 		whereQuoteStatus(ownQuotes, model.QuotePending, now).Count(&dashboard.PendingQuoteCount).Error,
 		whereJobParty(db.Table("jobs"), actor).Where(activeJobCondition).Count(&dashboard.ActiveJobCount).Error,
 		selectJobViews(db, actor).Where("jobs.status = 'booked' AND jobs.drop_off_at >= ? AND jobs.drop_off_at < ?", dayStart, dayEnd).

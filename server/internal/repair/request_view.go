@@ -99,7 +99,9 @@ func (service *Service) ListOpenRequests(
 // pending quote, and whose motorist is not party to a block with it.
 func whereAwaitingQuote(actor model.Actor, now time.Time) func(*gorm.DB) *gorm.DB {
 	return func(query *gorm.DB) *gorm.DB {
-		return query.Where(openRequestCondition, now).
+		// The subtraction hides expires_at from the planner. It would treat the column as independent of status,
+		// expect almost no rows, and sort every open request instead of reading one page of requests_open.
+		return query.Where("requests.status = 'open' AND requests.expires_at - CAST(? AS timestamptz) > interval '0'", now).
 			Where("requests.area = ANY(CAST((SELECT array_append(areas, ?) FROM workshops WHERE id = ?) AS text[]))",
 				catalog.AnywhereID, actor.WorkshopID).
 			Where("requests.motorist_id NOT IN (SELECT motorist_id FROM blocks WHERE workshop_id = ?)", actor.WorkshopID).

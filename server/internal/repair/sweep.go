@@ -27,13 +27,15 @@ const (
 // skipLocked claims rows, so that concurrent sweeps divide them and never wait for a user's transaction.
 var skipLocked = clause.Locking{Strength: "NO KEY UPDATE", Table: clause.Table{Name: clause.CurrentTable}, Options: "SKIP LOCKED"}
 
-const claimNewRequestCountsSQL = `WITH claimed AS MATERIALIZED (
+// The recent requests are read once, not once for each workshop.
+const claimNewRequestCountsSQL = `WITH recent AS MATERIALIZED (
+		SELECT id, motorist_id, area, created_at FROM requests
+		WHERE status = 'open' AND expires_at > @now AND created_at > @oldest AND created_at <= @now
+	), claimed AS MATERIALIZED (
 		SELECT workshops.id, arrivals.request_count FROM workshops
 		CROSS JOIN LATERAL (
-			SELECT count(*) AS request_count FROM requests
-			WHERE requests.status = 'open' AND requests.expires_at > @now
-				AND requests.created_at > GREATEST(workshops.new_requests_notified_at, @oldest)
-				AND requests.created_at <= @now
+			SELECT count(*) AS request_count FROM recent AS requests
+			WHERE requests.created_at > coalesce(workshops.new_requests_notified_at, @oldest)
 				AND requests.area = ANY(array_append(workshops.areas, @anywhere))
 				AND NOT EXISTS (SELECT FROM quotes WHERE request_id = requests.id AND workshop_id = workshops.id)
 				AND NOT EXISTS (SELECT FROM blocks WHERE motorist_id = requests.motorist_id AND workshop_id = workshops.id)

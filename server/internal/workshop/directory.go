@@ -39,6 +39,9 @@ type distanceKey struct {
 // index can order. At Singapore's latitude it is proportional to the haversine distance within 0.04%.
 const distanceSQL = `(point(lng, lat) <-> point(?, ?))`
 
+// wildcardEscaper makes LIKE match a user's text literally.
+var wildcardEscaper = strings.NewReplacer(`\`, `\\`, "%", `\%`, "_", `\_`)
+
 // ListDirectory returns a page of approved workshops.
 func (service *Service) ListDirectory(
 	ctx context.Context, actor model.Actor, filter DirectoryQuery, page database.PageRequest,
@@ -51,8 +54,7 @@ func (service *Service) ListDirectory(
 	}
 	query := service.db.WithContext(ctx).Table("workshops").Where("approved")
 	for word := range strings.FieldsSeq(filter.Search) {
-		// Unlike LIKE, strpos has no wildcard characters to escape.
-		query = query.Where("strpos(lower(name), lower(?)) > 0", word)
+		query = query.Where("lower(name) LIKE lower(?)", "%"+wildcardEscaper.Replace(word)+"%")
 	}
 	if filter.ServiceID != "" {
 		query = query.Where("? = ANY (services)", filter.ServiceID)

@@ -18,11 +18,12 @@ type TrackRecord struct {
 	OnTimeCount int
 }
 
+// The join repeats what every job's quote satisfies, so that the index quotes_track_record applies.
 const trackRecordQuery = `SELECT count(*) AS job_count,
 		count(*) FILTER (WHERE jobs.final_price_cents <= quotes.price_cents) AS billed_as_quoted_count,
 		count(*) FILTER (WHERE jobs.ready_at <= jobs.started_at + make_interval(hours => jobs.agreed_hours)) AS on_time_count
 	FROM jobs
-	JOIN quotes ON quotes.id = jobs.quote_id
+	JOIN quotes ON quotes.id = jobs.quote_id AND quotes.workshop_id = jobs.workshop_id AND quotes.status = 'accepted'
 	WHERE jobs.workshop_id = ? AND jobs.status = 'collected'`
 
 // calculateTrackRecord returns nil below minTrackRecordJobCount.
