@@ -10,7 +10,7 @@ export function SignInScreen({ method }: { method: ContactMethod }) {
   return (
     <ContactForm
       method={method}
-      title={`What's your ${CONTACT_METHODS[method].noun}?`}
+      title={`Your ${CONTACT_METHODS[method].noun}`}
       message="We'll send you a 6-digit code. If you're new, this creates your account."
       requestCode={(contact) => requestCode({ contactInput: { contact } }).unwrap()}
       onCodeSent={(contact) => router.push({ pathname: '/verify', params: { contact } })}

@@ -54,6 +54,8 @@ export function QueryContent<Data>({
   if (!query.isError) return skeleton ?? <CardsSkeleton hasTitle count={2} />;
 
   const message = getErrorMessage(query.error, isOffline);
+  if (getErrorStatus(query.error) === 404)
+    return <UnavailableState message="It may have been closed or removed." />;
   if (isGone(query)) return <UnavailableState message={message} />;
   return (
     <ErrorState title={`Couldn't load ${subject}`} message={message} onRetry={query.refetch} />

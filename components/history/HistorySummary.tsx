@@ -40,8 +40,16 @@ export function HistorySummary({ vehicle, firstPage, today }: HistorySummaryProp
       <ExpiryBanner vehicleId={vehicle.id} />
       {latestRecord && (
         <Row gap="md" align="stretch">
-          <StatTile label="Spent in 12 months" value={formatPrice(firstPage.yearSpendCents)} />
-          <StatTile label="Last service" value={formatLastService(latestRecord.date, today)} />
+          <StatTile
+            isCompact
+            label="Spent in 12 months"
+            value={formatPrice(firstPage.yearSpendCents)}
+          />
+          <StatTile
+            isCompact
+            label="Last service"
+            value={formatLastService(latestRecord.date, today)}
+          />
         </Row>
       )}
     </Column>

@@ -33,7 +33,8 @@ export function formatNextTime(job: Job, now = new Date()): string {
   }
   const expectedReadyAt = getExpectedReadyAt(job);
   if (job.status === 'in_progress' && expectedReadyAt) {
-    const prefix = new Date(expectedReadyAt) < now ? 'Was due' : 'Ready about';
+    const upcomingPrefix = toDate(expectedReadyAt) === toDate(now) ? 'Ready about' : 'Expected';
+    const prefix = new Date(expectedReadyAt) < now ? 'Was due' : upcomingPrefix;
     return `${prefix} ${formatInlineTime(expectedReadyAt)}`;
   }
   const movedAt = job.timeline.at(-1)?.movedAt ?? job.createdAt;

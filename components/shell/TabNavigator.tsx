@@ -1,4 +1,5 @@
 import { Tabs } from 'expo-router/js-tabs';
+import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import {
@@ -15,6 +16,9 @@ import { useGetUnreadCountsQuery } from '@/services/api/chat';
 import { useGetDashboardQuery } from '@/services/api/repairs';
 import { formatCappedCount } from '@/utils/text';
 
+/** Below this width, "Favourites" does not fit its tab at the usual size. */
+const MIN_FULL_LABEL_WIDTH = 350;
+
 function buildTabOptions(title: string, icon: IconName, activeIcon: IconName, badgeCount = 0) {
   const badge = formatCappedCount(badgeCount);
   return {
@@ -30,6 +34,7 @@ function buildTabOptions(title: string, icon: IconName, activeIcon: IconName, ba
 export function TabNavigator() {
   const colors = useColors();
   const { bottom } = useSafeAreaInsets();
+  const narrowLabelStyle = useWindowDimensions().width < MIN_FULL_LABEL_WIDTH && { fontSize: 10 };
   const isWorkshop = useUser()?.role === 'workshop';
   const { data: unread } = useGetUnreadCountsQuery(undefined, REFETCH_OPTIONS);
   const { data: dashboard } = useGetDashboardQuery(undefined, {
@@ -46,7 +51,12 @@ export function TabNavigator() {
         tabBarActiveTintColor: colors.brand,
         tabBarInactiveTintColor: colors.secondary,
         tabBarLabelPosition: 'below-icon',
-        tabBarLabelStyle: { ...typography.tab, fontWeight: 'normal', marginHorizontal: -5 },
+        tabBarLabelStyle: {
+          ...typography.tab,
+          ...narrowLabelStyle,
+          fontWeight: 'normal',
+          marginHorizontal: -5,
+        },
         tabBarAllowFontScaling: false,
         tabBarBadgeStyle: {
           fontFamily: typography.tab.fontFamily,

@@ -38,6 +38,9 @@ export function Header({ title, children, action }: HeaderProps) {
   );
 }
 
+/** Beside an action, a longer title is set smaller, on up to two lines. */
+const MAX_LARGE_TITLE_LENGTH = 8;
+
 interface TabHeaderProps {
   title: string;
   /** A small line above the title. */
@@ -47,6 +50,7 @@ interface TabHeaderProps {
 
 /** The large title of a tab. */
 export function TabHeader({ title, overline, action }: TabHeaderProps) {
+  const isLong = action !== undefined && title.length > MAX_LARGE_TITLE_LENGTH;
   return (
     <Row style={{ minHeight: sizes.touchTarget }}>
       <Column fill>
@@ -56,9 +60,9 @@ export function TabHeader({ title, overline, action }: TabHeaderProps) {
           </Text>
         ) : null}
         <Text
-          variant="title"
+          variant={isLong ? 'subheading' : 'title'}
           role="heading"
-          numberOfLines={1}
+          numberOfLines={isLong ? 2 : 1}
           adjustsFontSizeToFit
           minimumFontScale={0.6}
           maxFontSizeMultiplier={1.4}

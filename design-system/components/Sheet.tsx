@@ -117,7 +117,7 @@ const useStyles = createStyles((colors) => ({
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
     borderWidth: 1,
-    borderColor: colors.hairline,
+    borderColor: colors.strong,
     backgroundColor: colors.canvas,
   },
   handle: {
@@ -126,6 +126,6 @@ const useStyles = createStyles((colors) => ({
     height: 4,
     marginVertical: spacing.sm,
     borderRadius: radii.full,
-    backgroundColor: colors.strong,
+    backgroundColor: colors.placeholder,
   },
 }));

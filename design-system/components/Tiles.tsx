@@ -5,8 +5,6 @@ import { IconDisc, type IconName } from './Icon';
 import { Text } from './Text';
 import { spacing } from '../tokens/metrics';
 
-const MAX_LARGE_VALUE_LENGTH = 7;
-
 interface TileProps {
   icon: IconName;
   label: string;
@@ -28,17 +26,15 @@ export function Tile({ icon, label, onPress }: TileProps) {
 interface StatTileProps {
   value: string;
   label: string;
+  /** Sets the value smaller, for a price or a date. */
+  isCompact?: boolean;
   onPress?: () => void;
 }
 
-export function StatTile({ value, label, onPress }: StatTileProps) {
+export function StatTile({ value, label, isCompact, onPress }: StatTileProps) {
   return (
     <Card onPress={onPress} accessibilityLabel={`${label}: ${value}`} gap="xs" style={styles.tile}>
-      <Text
-        variant={value.length > MAX_LARGE_VALUE_LENGTH ? 'subheading' : 'heading'}
-        numberOfLines={1}
-        adjustsFontSizeToFit
-      >
+      <Text variant={isCompact ? 'subheading' : 'heading'} numberOfLines={1} adjustsFontSizeToFit>
         {value}
       </Text>
       <Text variant="caption" color="secondary" maxFontSizeMultiplier={1.4}>
