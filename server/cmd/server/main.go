@@ -52,6 +52,7 @@ func serve(ctx context.Context) error {
 	if err != nil {
 		return err
 	}
+	tuneGarbageCollector()
 	gin.SetMode(gin.ReleaseMode)
 	dependencies, err := openDependencies(ctx, settings, slog.New(slog.NewJSONHandler(os.Stdout, nil)))
 	if err != nil {
