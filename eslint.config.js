@@ -34,6 +34,20 @@ module.exports = defineConfig([
     languageOptions: { parserOptions: { project: 'tsconfig.json', tsconfigRootDir: __dirname } },
     rules: { '@typescript-eslint/consistent-type-imports': 'error' },
   },
+  {
+    ignores: ['scripts/**'],
+    rules: {
+      // Metro bundles a package's whole entry: zod 4 adds 0.5 MB of source, most of it locales.
+      'no-restricted-imports': [
+        'error',
+        { name: 'zod', message: "Import from 'zod/v3'." },
+        {
+          name: 'date-fns',
+          message: "Import each function by subpath, such as 'date-fns/format'.",
+        },
+      ],
+    },
+  },
   { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   { files: TEST_FILES, rules: { '@typescript-eslint/no-require-imports': 'off' } },
 ]);

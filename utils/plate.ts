@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 const PLATE_PATTERN = /^([A-Z]{1,3})(\d{1,4})([A-Z]?)$/;
 const CHECK_LETTERS = 'AZYXUTSRPMLKJHGEDCB';
@@ -24,7 +24,7 @@ export function buildPlateSchema() {
   return z.string().transform((text, context) => {
     const plate = normalizePlate(text);
     const error = getPlateError(plate);
-    if (error) context.addIssue(error);
+    if (error) context.addIssue({ code: 'custom', message: error });
     return plate;
   });
 }

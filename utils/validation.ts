@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { parseWholeNumber } from './number';
 import type { ParseResult } from './parseResult';
@@ -40,7 +40,10 @@ function buildParsedSchema(parse: NumberParser, limits: NumberLimits) {
     if ('value' in result && result.value >= limits.minimum && result.value <= limits.maximum) {
       return result.value;
     }
-    context.addIssue('error' in result ? result.error : limits.message);
+    context.addIssue({
+      code: 'custom',
+      message: 'error' in result ? result.error : limits.message,
+    });
     return z.NEVER;
   });
 }
@@ -67,5 +70,5 @@ export function buildHoursSchema(limits: NumberLimits) {
 
 /** Refuses a blank number field with `message`. */
 export function requireNumber(schema: ReturnType<typeof buildParsedSchema>, message: string) {
-  return schema.pipe(z.number({ error: message }));
+  return schema.pipe(z.number({ message }));
 }

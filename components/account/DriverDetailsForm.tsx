@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, useFormState } from 'react-hook-form';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { FormTextField } from '@/components/forms/FormFields';
 import { useLeaveGuard } from '@/components/forms/useLeaveGuard';

@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, useFormState } from 'react-hook-form';
 import { toast } from 'sonner-native';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { NAME_FIELD_PROPS, nameSchema } from '@/components/auth/nameField';
 import { PageIntro } from '@/components/common/PageIntro';

@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { PageIntro } from '@/components/common/PageIntro';
 import { FormTextField } from '@/components/forms/FormFields';

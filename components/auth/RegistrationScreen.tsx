@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useController, useForm } from 'react-hook-form';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { SetupHeader } from '@/components/account/SetupHeader';
 import { PageIntro } from '@/components/common/PageIntro';
@@ -13,7 +13,7 @@ import { NAME_FIELD_PROPS, nameSchema } from './nameField';
 import { RoleField } from './RoleField';
 
 const registrationSchema = z.object({
-  role: z.enum(['motorist', 'workshop'], 'Choose one.'),
+  role: z.enum(['motorist', 'workshop'], { message: 'Choose one.' }),
   displayName: nameSchema,
 });
 

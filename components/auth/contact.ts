@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import type { IconName, TextFieldProps } from '@/design-system';
 import { LIMITS } from '@/services/api/limits.generated';
@@ -26,7 +26,7 @@ interface ContactMethodDetails {
   /** The contact's name inside a sentence. */
   noun: string;
   icon: IconName;
-  schema: z.ZodType<string, string>;
+  schema: z.ZodType<string, z.ZodTypeDef, string>;
   fieldProps: TextFieldProps;
 }
 

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { LIMITS } from '@/services/api/limits.generated';
 import { formatPrice } from '@/utils/price';
@@ -31,7 +31,7 @@ export const delaySchema = z.object({
   readyAt: z
     .string()
     .nullable()
-    .pipe(z.string({ error: 'Choose a day and time.' })),
+    .pipe(z.string({ message: 'Choose a day and time.' })),
   reason: buildTextSchema(DelayInput.reason, 'Say why it will take longer.'),
 });
 

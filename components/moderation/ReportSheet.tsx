@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useController, useForm } from 'react-hook-form';
 import { toast } from 'sonner-native';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { FormTextField } from '@/components/forms/FormFields';
 import { Button, ChipGroup, Field, Sheet, type SheetProps, Text } from '@/design-system';
@@ -19,10 +19,7 @@ const REASONS: { value: ReportReason; label: string }[] = [
 ];
 
 const reportSchema = z.object({
-  reason: z.enum(
-    REASONS.map(({ value }) => value),
-    'Choose a reason.',
-  ),
+  reason: z.custom<ReportReason>(Boolean, 'Choose a reason.'),
   details: buildTextSchema(LIMITS.ReportInput.details),
 });
 

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import type { Notification, SubjectType } from '@/services/api/generated';
 
@@ -15,9 +15,9 @@ const SUBJECT_PATHS: Record<SubjectType, string> = {
 };
 
 const pushDataSchema = z.object({
-  notificationId: z.guid(),
-  subjectType: z.enum(Object.keys(SUBJECT_PATHS) as SubjectType[]),
-  subjectId: z.guid().optional(),
+  notificationId: z.string().uuid(),
+  subjectType: z.enum(Object.keys(SUBJECT_PATHS) as [SubjectType, ...SubjectType[]]),
+  subjectId: z.string().uuid().optional(),
 });
 
 /** Returns null for data that this version of the app cannot open. */

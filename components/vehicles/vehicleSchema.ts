@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import type { Vehicle, VehicleInput } from '@/services/api/generated';
 import { LIMITS } from '@/services/api/limits.generated';

@@ -1,5 +1,5 @@
 import type { Control } from 'react-hook-form';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import type { Catalog, OpeningHours, Workshop } from '@/services/api/generated';
 import { LIMITS } from '@/services/api/limits.generated';
@@ -16,7 +16,12 @@ export const workshopSchema = z
     phone: buildTextSchema(limits.phone),
     position: z
       .custom<Coordinates | null>()
-      .pipe(z.object({ lat: z.number(), lng: z.number() }, 'Tap the map to place your pin.'))
+      .pipe(
+        z.object(
+          { lat: z.number(), lng: z.number() },
+          { message: 'Tap the map to place your pin.' },
+        ),
+      )
       .refine(isInSingapore, limits.lat.message),
     services: z.array(z.string()).min(1, limits.services.message),
     areas: z.array(z.string()).min(1, limits.areas.message),

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { max } from 'date-fns';
+import { max } from 'date-fns/max';
 import { useController, useForm } from 'react-hook-form';
 
 import { FormTextField } from '@/components/forms/FormFields';
