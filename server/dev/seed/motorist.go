@@ -17,6 +17,9 @@ func (s *seeder) createMotorist(workshops []*user) {
 	for _, workshop := range workshops[:2] {
 		motorist.put(fields{}, "/favourites/%s", workshop.workshopID)
 	}
+	blockedWorkshopID := workshops[9].workshopID
+	motorist.post(fields{"partyId": blockedWorkshopID}, "/blocks")
+	motorist.post(fields{"subjectType": "workshop", "subjectId": blockedWorkshopID, "reason": "spam"}, "/reports")
 	s.createHistory(corolla, workshops)
 	s.createJobInProgress(vezel, workshops[0])
 	s.createQuotedRequest(corolla, workshops)
