@@ -13,14 +13,17 @@ const MOBILE_NUMBER_PATTERN = /^(?:\+65|0065|65)?([89]\d{7})$/;
 const SEPARATOR_PATTERN = /[\s().\p{Pd}\p{Cf}]/gu;
 
 const emailSchema = buildTextSchema(LIMITS.ContactInput.contact, 'Enter your e-mail address.')
-  .toLowerCase()
+  .transform((text) => text.toLowerCase())
   .pipe(z.string().regex(EMAIL_PATTERN, 'Enter an e-mail address such as name@example.com.'));
 
 const phoneSchema = z
   .string()
-  .overwrite((text) => text.replace(SEPARATOR_PATTERN, ''))
-  .regex(MOBILE_NUMBER_PATTERN, 'Enter a Singapore mobile number: 8 digits, starting with 8 or 9.')
-  .overwrite((text) => text.replace(MOBILE_NUMBER_PATTERN, '+65$1'));
+  .transform((text) => text.replace(SEPARATOR_PATTERN, ''))
+  .refine(
+    (text) => MOBILE_NUMBER_PATTERN.test(text),
+    'Enter a Singapore mobile number: 8 digits, starting with 8 or 9.',
+  )
+  .transform((text) => text.replace(MOBILE_NUMBER_PATTERN, '+65$1'));
 
 interface ContactMethodDetails {
   /** The contact's name inside a sentence. */

@@ -7,11 +7,11 @@ import { promisify } from 'node:util';
 
 import { test as baseTest } from '@playwright/test';
 
-import { ApiClient } from '../support/api';
-import { getDatabaseUrl } from '../support/environment';
 import { FaultyProxy } from './FaultyProxy';
 import { Gateways } from './Gateways';
 import { getBinaryPath, ServerProcess } from './ServerProcess';
+import { ApiClient } from '../support/api';
+import { getDatabaseUrl } from '../support/environment';
 
 export const runProgram = promisify(execFile);
 

@@ -2,9 +2,9 @@ import { expect } from '@playwright/test';
 
 import { createSocket, maintainConnection } from '@/services/realtime/socket';
 
+import { test } from './Deployment';
 import { ApiClient, createJob } from '../support/api';
 import { connectSocket, listStoredMessages } from '../support/chat';
-import { test } from './Deployment';
 
 const GATEWAY_TIMEOUT = '3s';
 

@@ -4,11 +4,11 @@ import { expect } from '@playwright/test';
 
 import { addDaysToDate, getToday } from '@/utils/date';
 
+import { Deployment, moveClient, runProgram, test } from './Deployment';
+import { findFreePort } from './ServerProcess';
 import type { ApiClient } from '../support/api';
 import { connectSocket, sendMessages } from '../support/chat';
 import { uploadPhoto } from '../support/requests';
-import { Deployment, moveClient, runProgram, test } from './Deployment';
-import { findFreePort } from './ServerProcess';
 
 async function downloadPhoto(client: ApiClient, url: string) {
   const response = await fetch(client.baseUrl + url, {

@@ -1,12 +1,12 @@
 import { expect, test } from '@playwright/test';
 import fc from 'fast-check';
 
-import { DATABASE_NAME, getDatabaseUrl } from '../support/environment';
 import { FaultyProxy } from './FaultyProxy';
 import { HeadlessPhone } from './HeadlessPhone';
 import { ServerProcess } from './ServerProcess';
 import type { ApiClient } from '../support/api';
 import { createGeneralThread, listStoredMessages } from '../support/chat';
+import { DATABASE_NAME, getDatabaseUrl } from '../support/environment';
 
 const SEED = 20270110;
 const MESSAGE_COUNT = 500;
