@@ -8,6 +8,7 @@ import (
 	"net"
 	"os"
 	"os/signal"
+	"runtime"
 	"syscall"
 
 	"github.com/gin-gonic/gin"
@@ -52,7 +53,7 @@ func serve(ctx context.Context) error {
 	if err != nil {
 		return err
 	}
-	tuneGarbageCollector()
+	defer runtime.KeepAlive(tuneGarbageCollector())
 	gin.SetMode(gin.ReleaseMode)
 	dependencies, err := openDependencies(ctx, settings, slog.New(slog.NewJSONHandler(os.Stdout, nil)))
 	if err != nil {
