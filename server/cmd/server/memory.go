@@ -6,8 +6,8 @@ import (
 )
 
 const (
-	gcPercent    = 50
-	ballastBytes = 40 << 20
+	gcPercent    = 30
+	ballastBytes = 72 << 20
 )
 
 // tuneGarbageCollector applies unless GOGC is set, and returns a ballast that the caller keeps alive.

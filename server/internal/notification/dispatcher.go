@@ -15,6 +15,8 @@ const (
 	pollInterval = time.Second
 	// maxSendCount bounds the concurrent sends of one queue on one instance.
 	maxSendCount = 128
+	// batchDelay spaces out the claims of a queue with no backlog, which a stream of events would each trigger.
+	batchDelay = 50 * time.Millisecond
 )
 
 // DispatchPushes sends queued pushes until ctx ends, then finishes the sends in flight.
@@ -70,6 +72,9 @@ func (worker *dispatcher) run(ctx context.Context) {
 				results <- deliveryResult{deliveryID: row.ID, status: worker.sendPush(workContext, row)}
 				worker.wakeUp()
 			})
+		}
+		if worker.claimedCount < maxSendCount {
+			time.Sleep(batchDelay)
 		}
 		select {
 		case <-worker.wakeUps:
