@@ -1,7 +1,7 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, useFormState } from 'react-hook-form';
 import { z } from 'zod/v3';
 
+import { createResolver } from '@/components/forms/createResolver';
 import { FormTextField } from '@/components/forms/FormFields';
 import { useLeaveGuard } from '@/components/forms/useLeaveGuard';
 import { Button, goBack, Header, Screen } from '@/design-system';
@@ -19,7 +19,7 @@ const formSchema = z.object({
 export function DriverDetailsForm({ profile }: { profile: DriverProfile }) {
   const [updateProfile] = useUpdateDriverProfileMutation();
   const form = useForm({
-    resolver: zodResolver(formSchema),
+    resolver: createResolver(formSchema),
     defaultValues: {
       licenceClass: profile.licenceClass ?? '',
       licenceValidity: profile.licenceValidity ?? '',

@@ -1,10 +1,10 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, useFormState } from 'react-hook-form';
 import { toast } from 'sonner-native';
 import { z } from 'zod/v3';
 
 import { NAME_FIELD_PROPS, nameSchema } from '@/components/auth/nameField';
 import { PageIntro } from '@/components/common/PageIntro';
+import { createResolver } from '@/components/forms/createResolver';
 import { FormTextField } from '@/components/forms/FormFields';
 import { useLeaveGuard } from '@/components/forms/useLeaveGuard';
 import { Button, goBack, Header, Screen } from '@/design-system';
@@ -18,7 +18,7 @@ export function EditNameScreen() {
   const user = useUser();
   const [updateUser] = useUpdateCurrentUserMutation();
   const form = useForm({
-    resolver: zodResolver(formSchema),
+    resolver: createResolver(formSchema),
     defaultValues: { displayName: user?.displayName ?? '' },
   });
   const leaveGuard = useLeaveGuard(useFormState({ control: form.control }).isDirty);

@@ -1,9 +1,9 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod/v3';
 
 import { PageIntro } from '@/components/common/PageIntro';
+import { createResolver } from '@/components/forms/createResolver';
 import { FormTextField } from '@/components/forms/FormFields';
 import { Button, Header, Screen } from '@/design-system';
 import { useSubmit } from '@/hooks/useSubmit';
@@ -24,7 +24,7 @@ export function ContactForm({ method, title, message, requestCode, onCodeSent }:
   const { schema, fieldProps } = CONTACT_METHODS[method];
   const [previousContact, setPreviousContact] = useState<string>();
   const form = useForm({
-    resolver: zodResolver(z.object({ contact: schema })),
+    resolver: createResolver(z.object({ contact: schema })),
     defaultValues: { contact: '' },
   });
 

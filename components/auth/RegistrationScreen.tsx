@@ -1,9 +1,9 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useController, useForm } from 'react-hook-form';
 import { z } from 'zod/v3';
 
 import { SetupHeader } from '@/components/account/SetupHeader';
 import { PageIntro } from '@/components/common/PageIntro';
+import { createResolver } from '@/components/forms/createResolver';
 import { FormTextField } from '@/components/forms/FormFields';
 import { Button, Screen } from '@/design-system';
 import { useSubmit } from '@/hooks/useSubmit';
@@ -20,7 +20,7 @@ const registrationSchema = z.object({
 export function RegistrationScreen() {
   const [registerUser] = useRegisterUserMutation();
   const form = useForm({
-    resolver: zodResolver(registrationSchema),
+    resolver: createResolver(registrationSchema),
     defaultValues: { displayName: '' },
   });
   const role = useController({ control: form.control, name: 'role' });

@@ -1,7 +1,7 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, useFormState } from 'react-hook-form';
 import { toast } from 'sonner-native';
 
+import { createResolver } from '@/components/forms/createResolver';
 import { FormDateField, FormPriceField, FormTextField } from '@/components/forms/FormFields';
 import { useLeaveGuard } from '@/components/forms/useLeaveGuard';
 import { Button, goBack, Header, Screen } from '@/design-system';
@@ -22,7 +22,7 @@ interface RecordFormProps {
 
 export function RecordForm({ title, record, onSave }: RecordFormProps) {
   const form = useForm({
-    resolver: zodResolver(recordSchema),
+    resolver: createResolver(recordSchema),
     values: toRecordFormValues(record),
     resetOptions: { keepDirtyValues: true, keepErrors: true },
   });

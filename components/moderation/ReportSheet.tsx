@@ -1,8 +1,8 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useController, useForm } from 'react-hook-form';
 import { toast } from 'sonner-native';
 import { z } from 'zod/v3';
 
+import { createResolver } from '@/components/forms/createResolver';
 import { FormTextField } from '@/components/forms/FormFields';
 import { Button, ChipGroup, Field, Sheet, type SheetProps, Text } from '@/design-system';
 import { useSubmit } from '@/hooks/useSubmit';
@@ -27,7 +27,7 @@ type Subject = Pick<ReportInput, 'subjectType' | 'subjectId'>;
 
 function ReportForm({ onSent, ...subject }: Subject & { onSent: () => void }) {
   const [createReport] = useCreateReportMutation();
-  const form = useForm({ resolver: zodResolver(reportSchema), defaultValues: { details: '' } });
+  const form = useForm({ resolver: createResolver(reportSchema), defaultValues: { details: '' } });
   const reason = useController({ control: form.control, name: 'reason' });
   const { submit, isSubmitting } = useSubmit(form, async (values) => {
     await createReport({ reportInput: { ...subject, ...values } }).unwrap();

@@ -1,9 +1,9 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm, useFormState } from 'react-hook-form';
 import { toast } from 'sonner-native';
 
 import { PendingScreen } from '@/components/common/PendingScreen';
+import { createResolver } from '@/components/forms/createResolver';
 import { FormDateField, FormPriceField, FormTextField } from '@/components/forms/FormFields';
 import { useLeaveGuard } from '@/components/forms/useLeaveGuard';
 import {
@@ -41,7 +41,7 @@ function QuoteForm({ request }: { request: RepairRequest }) {
   const [createQuote] = useCreateQuoteMutation();
   const [showsExtraFields, setShowsExtraFields] = useState(false);
   const form = useForm({
-    resolver: zodResolver(quoteSchema),
+    resolver: createResolver(quoteSchema),
     defaultValues: buildBlankValues(toDate(request.expiresAt)),
   });
   const { control } = form;

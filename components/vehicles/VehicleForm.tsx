@@ -1,7 +1,7 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, useFormState } from 'react-hook-form';
 import { toast } from 'sonner-native';
 
+import { createResolver } from '@/components/forms/createResolver';
 import { useLeaveGuard } from '@/components/forms/useLeaveGuard';
 import { useNotificationPrompt } from '@/components/notifications/useNotificationPrompt';
 import { Button, goBack, Header, Screen } from '@/design-system';
@@ -23,7 +23,7 @@ interface VehicleFormProps {
 
 export function VehicleForm({ title, vehicle, onSave }: VehicleFormProps) {
   const form = useForm({
-    resolver: zodResolver(vehicleSchema),
+    resolver: createResolver(vehicleSchema),
     // Untouched fields follow a refetch, so that a save never restores a stale cached value.
     values: toVehicleFormValues(vehicle),
     resetOptions: { keepDirtyValues: true, keepErrors: true },

@@ -1,9 +1,9 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { toast } from 'sonner-native';
 import { z } from 'zod/v3';
 
 import { PageIntro } from '@/components/common/PageIntro';
+import { createResolver } from '@/components/forms/createResolver';
 import { FormTextField } from '@/components/forms/FormFields';
 import { useNotificationPrompt } from '@/components/notifications/useNotificationPrompt';
 import { Button, Header, Screen } from '@/design-system';
@@ -19,7 +19,7 @@ const invitationSchema = z.object({
 export function JoinWorkshopScreen() {
   const [joinWorkshop] = useJoinWorkshopMutation();
   const promptForNotifications = useNotificationPrompt();
-  const form = useForm({ resolver: zodResolver(invitationSchema), defaultValues: { code: '' } });
+  const form = useForm({ resolver: createResolver(invitationSchema), defaultValues: { code: '' } });
   const { submit, isSubmitting } = useSubmit(form, async (invitationInput) => {
     const workshop = await joinWorkshop({ invitationInput }).unwrap();
     toast.success(`You've joined ${workshop.name}`);

@@ -1,6 +1,6 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, useFormState } from 'react-hook-form';
 
+import { createResolver } from '@/components/forms/createResolver';
 import { FormTextField } from '@/components/forms/FormFields';
 import { useLeaveGuard } from '@/components/forms/useLeaveGuard';
 import { Button, FieldError, Header, Screen, Section } from '@/design-system';
@@ -26,7 +26,7 @@ interface WorkshopFormScreenProps {
 export function WorkshopFormScreen({ catalog, workshop, ...props }: WorkshopFormScreenProps) {
   const [saveOwnWorkshop] = useSaveOwnWorkshopMutation();
   const form = useForm({
-    resolver: zodResolver(workshopSchema),
+    resolver: createResolver(workshopSchema),
     // A colleague's edit, or fresher data than the cache, updates the fields that are untouched here.
     values: getWorkshopFormValues(catalog, workshop),
     resetOptions: { keepDirtyValues: true, keepErrors: true },

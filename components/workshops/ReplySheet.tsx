@@ -1,7 +1,7 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod/v3';
 
+import { createResolver } from '@/components/forms/createResolver';
 import { FormTextField } from '@/components/forms/FormFields';
 import { Button, Column, Sheet, type SheetProps, Stars, Text } from '@/design-system';
 import { useSubmit } from '@/hooks/useSubmit';
@@ -18,7 +18,7 @@ const replySchema = z.object({ reply: buildTextSchema(REPLY_LIMITS, 'Write your 
 /** The form lives outside the sheet's content, so closing the sheet keeps the draft. */
 export function ReplySheet({ review, ...sheetProps }: SheetProps & { review: Review }) {
   const [replyToReview] = useReplyToReviewMutation();
-  const form = useForm({ resolver: zodResolver(replySchema), defaultValues: { reply: '' } });
+  const form = useForm({ resolver: createResolver(replySchema), defaultValues: { reply: '' } });
   const { submit, isSubmitting } = useSubmit(form, async (reviewReplyInput) => {
     await replyToReview({ id: review.id, reviewReplyInput }).unwrap();
     sheetProps.onClose();

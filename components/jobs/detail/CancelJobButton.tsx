@@ -1,6 +1,6 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 
+import { createResolver } from '@/components/forms/createResolver';
 import { FormTextField } from '@/components/forms/FormFields';
 import { Button, ConfirmSheet } from '@/design-system';
 import { useDisclosure } from '@/hooks/useDisclosure';
@@ -18,7 +18,7 @@ export function CancelJobButton({ job }: { job: Job }) {
   const sheet = useDisclosure();
   const moveJob = useMoveJob();
   const form = useForm({
-    resolver: zodResolver(cancellationSchema),
+    resolver: createResolver(cancellationSchema),
     defaultValues: { reason: '' },
   });
   const { submit, isSubmitting } = useSubmit(form, async ({ reason }) => {

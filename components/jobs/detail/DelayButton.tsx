@@ -1,7 +1,7 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { max } from 'date-fns/max';
 import { useController, useForm } from 'react-hook-form';
 
+import { createResolver } from '@/components/forms/createResolver';
 import { FormTextField } from '@/components/forms/FormFields';
 import { Button, Sheet } from '@/design-system';
 import { useNow } from '@/hooks/useClock';
@@ -21,7 +21,7 @@ export function DelayButton({ job }: { job: Job }) {
   const [reportJobDelay] = useReportJobDelayMutation();
   // The form lives outside the sheet's content, so that dismissing the sheet keeps what was typed.
   const form = useForm({
-    resolver: zodResolver(delaySchema),
+    resolver: createResolver(delaySchema),
     defaultValues: { readyAt: job.revisedReadyAt, reason: job.delayReason ?? '' },
   });
   const readyAt = useController({ control: form.control, name: 'readyAt' });

@@ -1,7 +1,7 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useController, useForm, useFormState, useWatch } from 'react-hook-form';
 
 import { RepairHeading } from '@/components/common/RepairHeading';
+import { createResolver } from '@/components/forms/createResolver';
 import { FormPriceField, FormTextField } from '@/components/forms/FormFields';
 import { useLeaveGuard } from '@/components/forms/useLeaveGuard';
 import { PhotoField } from '@/components/photos/PhotoField';
@@ -30,7 +30,7 @@ export function ExtraWorkForm({ job }: { job: Job }) {
   const uploadPhotos = useUploadPhotos();
   const [createChangeOrder] = useCreateChangeOrderMutation();
   const form = useForm({
-    resolver: zodResolver(changeOrderSchema),
+    resolver: createResolver(changeOrderSchema),
     defaultValues: { description: '', priceCents: '', extraHours: '', photoUris: [] },
   });
   const { control } = form;

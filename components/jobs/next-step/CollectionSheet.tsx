@@ -1,7 +1,7 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { toast } from 'sonner-native';
 
+import { createResolver } from '@/components/forms/createResolver';
 import { FormPriceField, FormTextField } from '@/components/forms/FormFields';
 import { Button, playSuccessHaptic, Sheet, type SheetProps } from '@/design-system';
 import { useSubmit } from '@/hooks/useSubmit';
@@ -19,7 +19,7 @@ const SAVED_FIELDS = ['finalPriceCents', 'workDone', 'mileageKm'] as const;
 export function CollectionSheet({ job, ...sheetProps }: SheetProps & { job: Job }) {
   const moveJob = useMoveJob();
   const form = useForm({
-    resolver: zodResolver(buildCollectionSchema(job.agreedTotalCents)),
+    resolver: createResolver(buildCollectionSchema(job.agreedTotalCents)),
     defaultValues: {
       finalPriceCents: formatAmount(job.agreedTotalCents),
       workDone: job.defaultWorkDone,

@@ -1,8 +1,8 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useController, useForm, useWatch } from 'react-hook-form';
 import { toast } from 'sonner-native';
 
 import { RepairHeading } from '@/components/common/RepairHeading';
+import { createResolver } from '@/components/forms/createResolver';
 import { FormTextField } from '@/components/forms/FormFields';
 import { useLeaveGuard } from '@/components/forms/useLeaveGuard';
 import {
@@ -35,7 +35,7 @@ const STAR_CAPTIONS = ['Tap a star', 'Poor', 'Not great', 'Okay', 'Good', 'Excel
 export function RatingForm({ job }: { job: Job }) {
   const [rateJob] = useRateJobMutation();
   const form = useForm({
-    resolver: zodResolver(ratingSchema),
+    resolver: createResolver(ratingSchema),
     defaultValues: { stars: 0, comment: '' },
   });
   const { control } = form;

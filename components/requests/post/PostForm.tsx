@@ -1,8 +1,8 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useController, useForm, useFormState } from 'react-hook-form';
 
+import { createResolver } from '@/components/forms/createResolver';
 import { FormTextField } from '@/components/forms/FormFields';
 import { useLeaveGuard } from '@/components/forms/useLeaveGuard';
 import { useNotificationPrompt } from '@/components/notifications/useNotificationPrompt';
@@ -42,7 +42,7 @@ export function PostForm({ title, catalog, vehicles, presets }: PostFormProps) {
     defaultValues,
     resolver: (values, ...rest) => {
       const vehicle = vehicles.find(({ id }) => id === values.vehicleId);
-      return zodResolver(buildPostSchema(vehicle))(values, ...rest);
+      return createResolver(buildPostSchema(vehicle))(values, ...rest);
     },
   });
   const { control } = form;
