@@ -26,6 +26,7 @@ func (hub *Hub) authenticateSocket(client *socket.Socket, next func(*socket.Exte
 	}
 	// The library confirms the connection before it emits "connection", so a listener added there can miss the first event.
 	client.OnAny(func(arguments ...any) { hub.handleEvent(client, arguments) })
+	holdFirstPacket(client)
 	next(nil)
 }
 

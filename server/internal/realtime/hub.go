@@ -48,7 +48,11 @@ func NewHub(services Services, logger *slog.Logger) *Hub {
 
 	hub := &Hub{Services: services, server: socket.NewServer(nil, options), logger: logger}
 	hub.server.Use(hub.authenticateSocket)
-	_ = hub.server.On("connection", func(arguments ...any) { hub.acceptSocket(arguments[0].(*socket.Socket)) })
+	_ = hub.server.On("connection", func(arguments ...any) {
+		client := arguments[0].(*socket.Socket)
+		releaseFirstPacket(client)
+		hub.acceptSocket(client)
+	})
 	// ServeHandler creates the engine.
 	hub.handler = hub.server.ServeHandler(nil)
 	_ = hub.server.Engine().On("connection", func(arguments ...any) { limitConnection(arguments[0].(engine.Socket)) })
