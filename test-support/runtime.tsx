@@ -3,7 +3,9 @@ import { TextInput } from 'react-native';
 import { Provider } from 'react-redux';
 
 import { RuntimeContext } from '@/hooks/useRuntime';
-import { createRuntime } from '@/store/runtime';
+import { createRuntime, startSession } from '@/store/runtime';
+
+import { motorist } from './responses';
 
 /** Returns a device whose adapters are Jest mocks. */
 export function createTestDevice(overrides = {}) {
@@ -34,13 +36,27 @@ export function createTestDevice(overrides = {}) {
   };
 }
 
+/** Returns a real store on a test device, with a motorist's session. */
+export async function createSignedInRuntime(device = createTestDevice()) {
+  const runtime = await createRuntime(device);
+  await startSession(runtime, { token: 'session-token', user: motorist });
+  return runtime;
+}
+
+/** Returns the `wrapper` option that provides `runtime` to what a test renders. */
+export function createWrapper(runtime) {
+  return function RuntimeProvider({ children }) {
+    return (
+      <RuntimeContext value={runtime}>
+        <Provider store={runtime.store}>{children}</Provider>
+      </RuntimeContext>
+    );
+  };
+}
+
 /** Renders `element` with a real store on a test device. */
 export async function renderWithRuntime(element, device = createTestDevice()) {
   const runtime = await createRuntime(device);
-  render(
-    <RuntimeContext value={runtime}>
-      <Provider store={runtime.store}>{element}</Provider>
-    </RuntimeContext>,
-  );
+  render(element, { wrapper: createWrapper(runtime) });
   return runtime;
 }
