@@ -37,8 +37,7 @@ export function useThreadListSync(threadSync: ThreadSync | null): void {
   useSocketEvent('workshop:updated', () => dispatch(invalidateLists()));
   useSocketEvent('job:updated', () => dispatch(baseApi.util.invalidateTags(['Threads'])));
   useSocketEvent('message:read', ({ readerRole }) => {
-    if (readerRole !== role) return;
-    dispatch(baseApi.util.invalidateTags(['Threads', 'UnreadCounts', 'Notifications']));
+    if (readerRole === role) dispatch(invalidateLists());
   });
 
   // A refetch that began before the socket connected can miss a message; invalidating repeats it.

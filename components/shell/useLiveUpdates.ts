@@ -11,9 +11,7 @@ export function useLiveUpdates(): void {
   const invalidate = (tags: Tags) => void dispatch(baseApi.util.invalidateTags([...tags]));
 
   useSocketEvent('request:updated', ({ id }) => invalidate(getRequestTags(id)));
-  useSocketEvent('job:updated', ({ id }) => {
-    invalidate([...getJobTags(id), 'ServiceRecords', 'Vehicles']);
-  });
+  useSocketEvent('job:updated', ({ id }) => invalidate(getJobTags(id)));
   useSocketEvent('workshop:updated', () =>
     invalidate(['Workshops', 'Staff', 'Requests', 'Dashboard']),
   );

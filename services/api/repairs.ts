@@ -1,6 +1,3 @@
-import type { ThunkDispatch, UnknownAction } from '@reduxjs/toolkit';
-import type { InfiniteData } from '@reduxjs/toolkit/query';
-
 import {
   api,
   type JobPage,
@@ -10,7 +7,8 @@ import {
   type QuotePage,
   type RepairRequestPage,
 } from './generated';
-import { type Cursor, CURSOR_PAGING, flattenPages, type Page } from './paging';
+import { cacheRows, invalidateAfterCollection } from './listEffects';
+import { type Cursor, CURSOR_PAGING } from './paging';
 
 const REQUEST_LIST = { type: 'Requests', id: 'list' } as const;
 const QUOTE_LIST = { type: 'Quotes', id: 'list' } as const;
@@ -25,32 +23,6 @@ export function getRequestTags(id: string | undefined) {
 /** Returns the tags that a change to a job outdates. Without `id`, that is every job. */
 export function getJobTags(id: string | undefined) {
   return [{ type: 'Jobs', id }, JOB_LIST, REQUEST_LIST, 'Dashboard'] as const;
-}
-
-/** Collecting a job also writes a service record and can raise the vehicle's mileage. */
-const COLLECTION_TAGS = ['ServiceRecords', 'Vehicles'] as const;
-
-interface ListLifecycle<Row> {
-  dispatch: ThunkDispatch<unknown, unknown, UnknownAction>;
-  getState: () => Parameters<ReturnType<typeof api.endpoints.getJob.select>>[0];
-  queryFulfilled: Promise<{ data: InfiniteData<Page<Row>, Cursor> }>;
-}
-
-/** Caches each row of a list as its detail entry, so that its screen opens at once and offline. */
-async function cacheRows<Row extends JobPage['items'][0] | RepairRequestPage['items'][0]>(
-  endpointName: 'getJob' | 'getRequest',
-  { dispatch, getState, queryFulfilled }: ListLifecycle<Row>,
-) {
-  const startedAt = Date.now();
-  const result = await queryFulfilled.catch(() => undefined);
-  const outdatedRows = flattenPages(result?.data).filter(({ id }) => {
-    const entry = api.endpoints[endpointName].select({ id })(getState());
-    return !entry.isLoading && (entry.fulfilledTimeStamp ?? 0) < startedAt;
-  });
-  const entries = outdatedRows.map((row) => ({ endpointName, arg: { id: row.id }, value: row }));
-  dispatch(
-    api.util.upsertQueryEntries(entries as Parameters<typeof api.util.upsertQueryEntries>[0]),
-  );
 }
 
 const repairsApi = api
@@ -72,15 +44,10 @@ const repairsApi = api
       createQuote: { invalidatesTags: (_, __, { id }) => getRequestTags(id) },
       withdrawQuote: { invalidatesTags: (quote) => getRequestTags(quote?.requestId) },
       acceptQuote: { invalidatesTags: (job) => [...getRequestTags(job?.requestId), JOB_LIST] },
-      moveJob: {
-        invalidatesTags: (job, _, { id }) => [
-          ...getJobTags(id),
-          ...(job?.status === 'collected' ? COLLECTION_TAGS : []),
-        ],
-      },
+      moveJob: { invalidatesTags: (_, __, { id }) => getJobTags(id) },
       setJobDropOff: { invalidatesTags: (_, __, { id }) => getJobTags(id) },
       reportJobDelay: { invalidatesTags: (_, __, { id }) => getJobTags(id) },
-      rateJob: { invalidatesTags: (_, __, { id }) => [...getJobTags(id), 'Reviews'] },
+      rateJob: { invalidatesTags: (_, __, { id }) => [...getJobTags(id), 'Reviews', 'Favourites'] },
       createChangeOrder: { invalidatesTags: (_, __, { id }) => getJobTags(id) },
       approveChangeOrder: { invalidatesTags: (changeOrder) => getJobTags(changeOrder?.jobId) },
       declineChangeOrder: { invalidatesTags: (changeOrder) => getJobTags(changeOrder?.jobId) },
@@ -119,7 +86,9 @@ const repairsApi = api
           params: { ...queryArg, cursor: pageParam },
         }),
         providesTags: [JOB_LIST],
-        onQueryStarted: (_, lifecycle) => cacheRows('getJob', lifecycle),
+        async onQueryStarted(_, lifecycle) {
+          await Promise.all([cacheRows('getJob', lifecycle), invalidateAfterCollection(lifecycle)]);
+        },
       }),
     }),
   });
