@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import { latestPageLoaded, messageReceived } from './conversations';
+import { latestPageLoaded, messageReceived, threadRemoved } from './conversations';
 
 /** A message that the server has not confirmed. */
 export interface QueuedMessage {
@@ -56,8 +56,8 @@ export const messageQueueSlice = createSlice({
       else state.drafts[payload.threadId] = payload.text;
     },
   },
-  // A message leaves the queue in the action that stores it, so that it never shows twice.
   extraReducers: (builder) => {
+    // A message leaves the queue in the action that stores it, so that it never shows twice.
     builder
       .addCase(messageReceived, (state, { payload }) => removeMessages(state, [payload.clientId]))
       .addCase(latestPageLoaded, (state, { payload }) =>
@@ -66,6 +66,12 @@ export const messageQueueSlice = createSlice({
           payload.page.items.map(({ clientId }) => clientId),
         ),
       );
+    // Retry and Delete are on the thread's screen, which no longer opens.
+    builder.addCase(threadRemoved, (state, { payload: removedThreadId }) => {
+      state.messages = state.messages.filter(
+        ({ threadId, failure }) => threadId !== removedThreadId || failure === null,
+      );
+    });
   },
 });
 

@@ -52,13 +52,9 @@ export function startQueueSender(session: ChatSession): () => void {
     const previousMessages = queuedMessages;
     queuedMessages = store.getState().messageQueue.messages;
     if (queuedMessages === previousMessages) return;
+    const queuedIds = new Set(queuedMessages.map(({ clientId }) => clientId));
     for (const { clientId, photoReference } of previousMessages) {
-      if (
-        photoReference === null ||
-        queuedMessages.some((message) => message.clientId === clientId)
-      )
-        continue;
-      files.deleteKeptPhoto(photoReference);
+      if (photoReference && !queuedIds.has(clientId)) files.deleteKeptPhoto(photoReference);
     }
     sendNextMessage();
   }

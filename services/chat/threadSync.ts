@@ -13,7 +13,7 @@ import {
 import { getLastSequence, hasGap } from './history';
 import { type ChatSession, dispatchInSession, isSessionActive, UNTRACKED } from './session';
 import { chatApi } from '../api/chat';
-import { getErrorStatus } from '../api/errors';
+import { getErrorCode } from '../api/errors';
 import type { Message, Thread } from '../api/generated';
 import type { MessageReadEvent } from '../realtime/socket';
 
@@ -55,7 +55,7 @@ export function createThreadSync(session: ChatSession) {
         });
       } while (outdatedThreadIds.has(threadId) && isSessionActive(session));
     } catch (error) {
-      if (getErrorStatus(error) === 404) dispatchInSession(session, threadRemoved(threadId));
+      if (getErrorCode(error) === 'not_found') dispatchInSession(session, threadRemoved(threadId));
       throw error;
     } finally {
       runningSyncs.delete(threadId);
@@ -108,8 +108,19 @@ export function createThreadSync(session: ChatSession) {
   }
 
   function sendMissingReceipts() {
-    for (const threadId of Object.keys(store.getState().conversations.byThreadId))
-      sendReceipt(threadId);
+    Object.keys(store.getState().conversations.byThreadId).forEach(sendReceipt);
+  }
+
+  /** A thread that is gone is in no list, so only this sync removes it, with its failed messages. */
+  function syncThreadsWithFailures() {
+    const { messages } = store.getState().messageQueue;
+    const failedMessages = messages.filter(({ failure }) => failure !== null);
+    new Set(failedMessages.map(({ threadId }) => threadId)).forEach(syncInBackground);
+  }
+
+  function handleConnect() {
+    sendMissingReceipts();
+    syncThreadsWithFailures();
   }
 
   function handleMessage(message: Message) {
@@ -125,13 +136,13 @@ export function createThreadSync(session: ChatSession) {
   /** Follows the socket until the returned function is called. */
   function start(): () => void {
     socket
-      .on('connect', sendMissingReceipts)
+      .on('connect', handleConnect)
       .on('message:new', handleMessage)
       .on('message:read', handleReceipt);
-    sendMissingReceipts();
+    if (socket.connected) handleConnect();
     return () => {
       socket
-        .off('connect', sendMissingReceipts)
+        .off('connect', handleConnect)
         .off('message:new', handleMessage)
         .off('message:read', handleReceipt);
     };
