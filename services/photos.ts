@@ -13,6 +13,9 @@ async function resizePhoto({ uri, width, height }: ImagePicker.ImagePickerAsset)
   }
   const image = await context.renderAsync();
   const saved = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+  // Otherwise the native bitmaps stay in memory until a garbage collection.
+  context.release();
+  image.release();
   return saved.uri;
 }
 

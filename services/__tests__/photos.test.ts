@@ -3,6 +3,7 @@ import * as ImagePicker from 'expo-image-picker';
 import { pickPhotos } from '../photos';
 
 const mockResize = jest.fn();
+const mockRelease = jest.fn();
 
 jest.mock('expo-image-picker', () => ({
   requestCameraPermissionsAsync: jest.fn(),
@@ -14,12 +15,16 @@ jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: {
     manipulate: (uri) => ({
       resize: mockResize,
-      renderAsync: async () => ({ saveAsync: async ({ format }) => ({ uri: `${uri}.${format}` }) }),
+      release: () => mockRelease(`context of ${uri}`),
+      renderAsync: async () => ({
+        saveAsync: async ({ format }) => ({ uri: `${uri}.${format}` }),
+        release: () => mockRelease(`image of ${uri}`),
+      }),
     }),
   },
 }));
 
-beforeEach(() => mockResize.mockClear());
+beforeEach(() => jest.clearAllMocks());
 
 test.each([
   [4032, 3024, [[{ width: 1600 }]]],
@@ -30,6 +35,15 @@ test.each([
 
   expect(await pickPhotos('library', 5)).toEqual(['a.jpeg']);
   expect(mockResize.mock.calls).toEqual(expectedCalls);
+});
+
+test("a photo's native memory is released once it is saved", async () => {
+  const assets = [{ uri: 'a', width: 4032, height: 3024 }];
+  ImagePicker.launchImageLibraryAsync.mockResolvedValue({ assets });
+
+  await pickPhotos('library', 5);
+
+  expect(mockRelease.mock.calls.flat().sort()).toEqual(['context of a', 'image of a']);
 });
 
 test('cancelling the picker gives no photo', async () => {

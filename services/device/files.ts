@@ -35,7 +35,7 @@ export const files: FileAdapter = {
     const directory = getKeptPhotoDirectory();
     directory.create({ idempotent: true });
     const photo = new File(uri);
-    await photo.copy(new File(directory, photo.name));
+    await photo.copy(new File(directory, photo.name), { overwrite: true });
     return photo.name;
   },
 

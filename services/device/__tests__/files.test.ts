@@ -38,6 +38,15 @@ test('a kept photo outlives its original', async () => {
   expect(await getKeptPhoto(reference).text()).toBe('pixels');
 });
 
+test('a photo can be kept again, as when Send is pressed after a failure', async () => {
+  const photo = createPhoto('repeated.jpg');
+  await files.keepPhoto(photo.uri);
+
+  const reference = await files.keepPhoto(photo.uri);
+
+  expect(await getKeptPhoto(reference).text()).toBe('pixels');
+});
+
 test('deleting a kept photo twice removes it without an error', async () => {
   const reference = await files.keepPhoto(createPhoto('deleted.jpg').uri);
 
