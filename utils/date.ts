@@ -78,10 +78,10 @@ export function formatDay(date: string, today = getToday()): string {
   return date.slice(0, 4) === today.slice(0, 4) ? formatDate(date, 'EEE d MMM') : formatDate(date);
 }
 
-/** Formats HH:MM as "10:05 am". */
+/** Formats HH:MM as "10:05 am", with a no-break space. */
 export function formatTimeOfDay(timeOfDay: string): string {
   const hour = Number(timeOfDay.slice(0, 2));
-  return `${hour % 12 || 12}${timeOfDay.slice(2)} ${hour < 12 ? 'am' : 'pm'}`;
+  return `${hour % 12 || 12}${timeOfDay.slice(2)}\u00a0${hour < 12 ? 'am' : 'pm'}`;
 }
 
 export function formatTime(instant: string): string {

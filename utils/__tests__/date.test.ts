@@ -24,10 +24,10 @@ test('adding 12 months to a leap day stops at the end of February', () => {
 });
 
 test.each([
-  ['00:05', '12:05 am'],
-  ['10:05', '10:05 am'],
-  ['12:00', '12:00 pm'],
-  ['23:59', '11:59 pm'],
+  ['00:05', '12:05\u00a0am'],
+  ['10:05', '10:05\u00a0am'],
+  ['12:00', '12:00\u00a0pm'],
+  ['23:59', '11:59\u00a0pm'],
 ])('formats %p in Singapore as %p', (timeOfDay, expectedText) => {
   expect(formatTime(toInstant('2027-03-14', timeOfDay))).toBe(expectedText);
 });

@@ -23,18 +23,18 @@ test('consecutive days with the same hours share a line', () => {
   );
 
   expect(lines).toEqual([
-    'Mon to Fri: 9:00 am to 6:00 pm',
-    'Sat: 9:00 am to 1:00 pm',
+    'Mon to Fri: 9:00\u00a0am to 6:00\u00a0pm',
+    'Sat: 9:00\u00a0am to 1:00\u00a0pm',
     'Sun: Closed',
   ]);
 });
 
 test.each([
-  ['2027-01-11T08:59:00+08:00', false, 'Opens 9:00 am'],
-  ['2027-01-11T09:00:00+08:00', true, 'Open until 6:00 pm'],
-  ['2027-01-11T18:00:00+08:00', false, 'Opens tomorrow, 9:00 am'],
-  ['2027-01-16T14:00:00+08:00', false, 'Opens Mon, 9:00 am'],
-  ['2027-01-10T20:30:00-05:00', true, 'Open until 6:00 pm'],
+  ['2027-01-11T08:59:00+08:00', false, 'Opens 9:00\u00a0am'],
+  ['2027-01-11T09:00:00+08:00', true, 'Open until 6:00\u00a0pm'],
+  ['2027-01-11T18:00:00+08:00', false, 'Opens tomorrow, 9:00\u00a0am'],
+  ['2027-01-16T14:00:00+08:00', false, 'Opens Mon, 9:00\u00a0am'],
+  ['2027-01-10T20:30:00-05:00', true, 'Open until 6:00\u00a0pm'],
 ])('the status at %s follows Singapore time', (instant, isOpen, label) => {
   expect(getOpeningStatus(WEEK, new Date(instant))).toEqual({ isOpen, label });
 });
