@@ -8,9 +8,10 @@ import { parseISO } from 'date-fns/parseISO';
 import { formatCount } from './text';
 
 // A "date" is a Singapore calendar date as YYYY-MM-DD. An "instant" is an ISO 8601 timestamp.
+// A component passes `today` from `useToday`, so that its text changes at midnight.
 
-const SINGAPORE_OFFSET_MS = 8 * 60 * 60 * 1000;
 const HOUR_MS = 60 * 60 * 1000;
+const SINGAPORE_OFFSET_MS = 8 * HOUR_MS;
 const DATE_PATTERN = 'yyyy-MM-dd';
 
 /** Every half hour of a day, as HH:MM. */
@@ -89,14 +90,14 @@ export function formatTime(instant: string): string {
 }
 
 /** Formats `instant` as "Today, 10:05 am". */
-export function formatDayAndTime(instant: string): string {
-  return `${formatDay(toDate(instant))}, ${formatTime(instant)}`;
+export function formatDayAndTime(instant: string, today = getToday()): string {
+  return `${formatDay(toDate(instant), today)}, ${formatTime(instant)}`;
 }
 
 /** Formats `instant` for a list row: the time if it is today, else the day. */
-export function formatTimeOrDay(instant: string): string {
+export function formatTimeOrDay(instant: string, today = getToday()): string {
   const date = toDate(instant);
-  return date === getToday() ? formatTime(instant) : formatDay(date);
+  return date === today ? formatTime(instant) : formatDay(date, today);
 }
 
 /** Formats the time until `instant` as "6 days left", "5 hours left" or "Under an hour left". */

@@ -2,8 +2,10 @@ import {
   addMonthsToDate,
   formatDate,
   formatDay,
+  formatDayAndTime,
   formatTime,
   formatTimeLeft,
+  formatTimeOrDay,
   fromLocalDate,
   toDate,
   toInstant,
@@ -48,4 +50,18 @@ test.each([
   ['2027-01-10T00:30:00Z', 'Under an hour left'],
 ])('formats the time until %p as %p', (instant, expectedText) => {
   expect(formatTimeLeft(instant, new Date('2027-01-10T00:00:00Z'))).toBe(expectedText);
+});
+
+test.each([
+  ['2027-03-14', 'Tomorrow, 12:30\u00a0am'],
+  ['2027-03-15', 'Today, 12:30\u00a0am'],
+])('on %s, 12:30 am of 15 March reads as %p', (today, expectedText) => {
+  expect(formatDayAndTime('2027-03-14T16:30:00Z', today)).toBe(expectedText);
+});
+
+test.each([
+  ['2027-03-15', '12:30\u00a0am'],
+  ['2027-03-16', 'Yesterday'],
+])('on %s, a list row from 15 March shows %p', (today, expectedText) => {
+  expect(formatTimeOrDay('2027-03-14T16:30:00Z', today)).toBe(expectedText);
 });

@@ -2,8 +2,7 @@ import { formatNextTime, getJobPill } from '../jobText';
 import { buildJob } from './fixtures';
 
 // 11:00 am on Monday 11 January in Singapore.
-beforeAll(() => jest.useFakeTimers({ now: new Date('2027-01-11T03:00:00Z') }));
-afterAll(() => jest.useRealTimers());
+const NOW = new Date('2027-01-11T03:00:00Z');
 
 test.each([
   [{}, 'Drop-off to be arranged'],
@@ -18,7 +17,7 @@ test.each([
   ],
   [{ status: 'collected', timeline: [{ movedAt: '2027-01-10T02:00:00Z' }] }, 'Collected yesterday'],
 ])('formatNextTime(%j) is %s', (fields, expectedText) => {
-  expect(formatNextTime(buildJob(fields))).toBe(expectedText);
+  expect(formatNextTime(buildJob(fields), NOW)).toBe(expectedText);
 });
 
 test('a revised estimate replaces the agreed one', () => {
@@ -27,7 +26,7 @@ test('a revised estimate replaces the agreed one', () => {
     estimatedReadyAt: '2027-01-11T02:00:00Z',
     revisedReadyAt: '2027-01-11T09:00:00Z',
   });
-  expect(formatNextTime(job)).toBe('Ready about 5:00\u00a0pm');
+  expect(formatNextTime(job, NOW)).toBe('Ready about 5:00\u00a0pm');
 });
 
 test.each([

@@ -1,6 +1,6 @@
 import type { TimelineStep } from '@/design-system';
 import type { Job, JobStatus } from '@/services/api/generated';
-import { formatDayAndTime } from '@/utils/date';
+import { formatDayAndTime, getToday } from '@/utils/date';
 
 import { isActive, JOB_STAGES } from '../jobState';
 
@@ -13,10 +13,10 @@ export const STATUS_TITLES: Record<JobStatus, string> = {
 };
 
 /** Returns each recorded move with its time, then the stages that an active job has ahead. */
-export function buildTimelineSteps(job: Job): TimelineStep[] {
+export function buildTimelineSteps(job: Job, today = getToday()): TimelineStep[] {
   const recordedSteps = job.timeline.map(({ status, movedAt }): TimelineStep => ({
     label: STATUS_TITLES[status],
-    detail: formatDayAndTime(movedAt),
+    detail: formatDayAndTime(movedAt, today),
     state: isActive(job) && status === job.status ? 'current' : 'done',
   }));
   const upcomingStages = isActive(job) ? JOB_STAGES.slice(JOB_STAGES.indexOf(job.status) + 1) : [];
