@@ -8,9 +8,7 @@ import { persistSlice } from './persistence';
 type Queries = ReturnType<typeof baseApi.reducer>['queries'];
 type QueryEntry = NonNullable<Queries[string]>;
 
-/**
- * Android reads at most 2 MB from one AsyncStorage key, and a character can take 3 bytes.
- */
+/** Android reads at most 2 MB from one AsyncStorage key, and a character can take 3 bytes. */
 export const MAX_CACHE_CHARACTERS = 600_000;
 
 /** The endpoints that stay readable offline. Over the size cap, later ones are dropped first. */

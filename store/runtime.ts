@@ -31,7 +31,7 @@ export async function createRuntime(device: Device): Promise<Runtime> {
   listeners.startListening({
     predicate: (_, state, previousState) =>
       hasLeftWorkshop(previousState.session.user, state.session.user),
-    effect: () => forgetWorkshop(runtime),
+    effect: () => clearWorkshopData(runtime),
   });
 
   const { user } = store.getState().session;
@@ -68,7 +68,7 @@ function hasLeftWorkshop(previousUser: User | null, user: User | null): boolean 
 }
 
 /** Removes what was cached and queued, which belongs to the workshop, and keeps the session. */
-async function forgetWorkshop({ device, store }: Runtime) {
+async function clearWorkshopData({ device, store }: Runtime) {
   const { token, user } = store.getState().session;
   if (!token || !user) return;
   store.dispatch(sessionEnded());

@@ -2,6 +2,9 @@ import type * as Api from '@/services/api/generated';
 
 const CREATED_AT = '2027-01-09T01:12:00Z';
 
+/** A time at which the rows below are current. A test that renders them sets its clock to it. */
+export const RESPONSE_TIME = new Date('2027-01-09T02:00:00Z');
+
 export const motorist: Api.User = {
   id: 'motorist',
   role: 'motorist',

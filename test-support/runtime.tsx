@@ -7,6 +7,8 @@ import { createRuntime, startSession } from '@/store/runtime';
 
 import { motorist } from './responses';
 
+export const SESSION_TOKEN = 'session-token';
+
 /** Returns a device whose adapters are Jest mocks. */
 export function createTestDevice(overrides = {}) {
   let token = null;
@@ -39,7 +41,7 @@ export function createTestDevice(overrides = {}) {
 /** Returns a real store on a test device, with a motorist's session. */
 export async function createSignedInRuntime(device = createTestDevice()) {
   const runtime = await createRuntime(device);
-  await startSession(runtime, { token: 'session-token', user: motorist });
+  await startSession(runtime, { token: SESSION_TOKEN, user: motorist });
   return runtime;
 }
 

@@ -1,6 +1,6 @@
 import type { Area } from '@/services/api/generated';
 
-const MAX_NAMED_PLACES = 3;
+const MAX_NAME_COUNT = 3;
 
 export function groupAreasByRegion(areas: Area[]) {
   const regions = [...new Set(areas.map(({ region }) => region))].sort();
@@ -17,7 +17,7 @@ export function formatServiceAreas(allAreas: Area[], chosenIds: string[]): strin
   const names = groupAreasByRegion(allAreas).flatMap(({ region, areas }) =>
     areas.every(isChosen) ? [region] : areas.filter(isChosen).map(({ name }) => name),
   );
-  if (names.length > MAX_NAMED_PLACES)
+  if (names.length > MAX_NAME_COUNT)
     return `${allAreas.filter(isChosen).length} of ${allAreas.length} areas`;
   return names.join(', ') || null;
 }

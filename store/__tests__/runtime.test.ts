@@ -3,51 +3,91 @@ import { waitFor } from '@testing-library/react-native';
 
 import { sessionRejected } from '@/services/api/base';
 import { api } from '@/services/api/generated';
-import { createTestDevice } from '@/test-support/runtime';
+import { motorist, RESPONSES, workshopOwner } from '@/test-support/responses';
+import { createSignedInRuntime, createTestDevice, SESSION_TOKEN } from '@/test-support/runtime';
 
-import { createRuntime, endSession, startSession } from '../runtime';
+import { messageQueued } from '../messageQueue';
+import { createRuntime, endSession } from '../runtime';
+import { sessionStarted } from '../session';
 
-const session = { token: 'first-token', user: { id: 'first-user', displayName: 'Mei Lin' } };
-const vehiclePage = { items: [{ plate: 'SGX1234A' }], nextCursor: null };
+const vehiclePage = RESPONSES['/vehicles'];
+const message = { clientId: 'client', threadId: 'thread', body: 'Unsent', photoReference: null };
 
-async function createSignedInRuntime() {
-  const runtime = await createRuntime(createTestDevice());
-  await startSession(runtime, session);
+/** Returns a signed-in runtime that has stored a vehicle and a queued message. */
+async function createRuntimeWithData() {
+  const runtime = await createSignedInRuntime();
   await runtime.store.dispatch(api.util.upsertQueryData('listVehicles', undefined, vehiclePage));
+  runtime.store.dispatch(messageQueued(message));
   await runtime.persistor.flush();
   return runtime;
+}
+
+async function getStateAfterRestart() {
+  const { device } = await createRuntimeWithData();
+  return (await createRuntime(device)).store.getState();
 }
 
 async function readAllStorage() {
   return JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
 }
 
-beforeEach(() => AsyncStorage.clear());
+test('a restart restores the session', async () => {
+  const { session } = await getStateAfterRestart();
 
-test('a restart restores the session and the cache', async () => {
-  const { device } = await createSignedInRuntime();
+  expect(session).toMatchObject({ token: SESSION_TOKEN, user: motorist });
+});
 
-  const state = (await createRuntime(device)).store.getState();
+test('a restart restores the cache', async () => {
+  const state = await getStateAfterRestart();
 
-  expect(state.session).toMatchObject(session);
   expect(api.endpoints.listVehicles.select()(state).data).toEqual(vehiclePage);
 });
 
-test('the token is never in ordinary storage', async () => {
-  await createSignedInRuntime();
+test('a restart restores the queue', async () => {
+  const { messageQueue } = await getStateAfterRestart();
 
-  expect(await readAllStorage()).not.toContain(session.token);
+  expect(messageQueue.messages).toMatchObject([message]);
+});
+
+test('the token is never in ordinary storage', async () => {
+  await createRuntimeWithData();
+
+  expect(await readAllStorage()).not.toContain(SESSION_TOKEN);
 });
 
 test('ending the session leaves nothing of the account', async () => {
-  const runtime = await createSignedInRuntime();
+  const runtime = await createRuntimeWithData();
 
   await endSession(runtime);
 
-  expect(await readAllStorage()).not.toMatch(/SGX1234A|Mei Lin/);
+  expect(await readAllStorage()).not.toMatch(/SGA4137A|Mei Ling|Unsent/);
   expect(await runtime.device.tokenStore.load()).toBeNull();
   expect(runtime.device.files.clear).toHaveBeenCalled();
   expect(runtime.device.notifications.clear).toHaveBeenCalled();
+});
+
+describe('leaving a workshop', () => {
+  async function leaveWorkshop() {
+    const runtime = await createRuntimeWithData();
+    for (const user of [workshopOwner, { ...workshopOwner, workshopId: null }]) {
+      runtime.store.dispatch(sessionStarted({ token: SESSION_TOKEN, user }));
+    }
+    await runtime.persistor.flush();
+    return runtime;
+  }
+
+  test('removes the cache, the queue and the photos', async () => {
+    const { device } = await leaveWorkshop();
+
+    expect(await readAllStorage()).not.toMatch(/SGA4137A|Unsent/);
+    expect(device.files.clear).toHaveBeenCalled();
+  });
+
+  test('keeps the session', async () => {
+    const { session } = (await leaveWorkshop()).store.getState();
+
+    expect(session).toMatchObject({ token: SESSION_TOKEN, user: { id: workshopOwner.id } });
+  });
 });
 
 test('a token that outlived a reinstall is discarded', async () => {
@@ -62,7 +102,7 @@ test('a token that outlived a reinstall is discarded', async () => {
 test('a rejected token ends its session', async () => {
   const { store } = await createSignedInRuntime();
 
-  store.dispatch(sessionRejected(session.token));
+  store.dispatch(sessionRejected(SESSION_TOKEN));
 
   await waitFor(() => expect(store.getState().session.user).toBeNull());
 });
@@ -72,5 +112,5 @@ test("a rejection of the previous account's token leaves the session alone", asy
 
   store.dispatch(sessionRejected('previous-token'));
 
-  expect(await device.tokenStore.load()).toBe(session.token);
+  expect(await device.tokenStore.load()).toBe(SESSION_TOKEN);
 });

@@ -7,6 +7,7 @@ import { SocketContext } from '@/hooks/useSocket';
 import { api, type Notification } from '@/services/api/generated';
 import type { NotificationAdapter, NotificationPermission } from '@/services/device/notifications';
 import type { AppSocket } from '@/services/realtime/socket';
+import { mockFetch } from '@/test-support/fetch';
 import { createTestDevice, renderWithRuntime } from '@/test-support/runtime';
 
 import { NotificationsProvider } from '../NotificationsProvider';
@@ -20,16 +21,18 @@ jest.mock('expo-router', () => ({
 jest.mock('expo-router/js-tabs', () => ({}));
 jest.mock('sonner-native', () => ({ toast: { custom: jest.fn() } }));
 
-interface Situation {
+interface PushOptions {
   permission: NotificationPermission;
   hasGateway?: boolean;
   hasPushService?: boolean;
 }
 
-async function renderProvider({ permission, hasGateway = true, hasPushService = true }: Situation) {
-  jest
-    .spyOn(globalThis, 'fetch')
-    .mockImplementation(() => Promise.resolve(Response.json({ providers: { push: hasGateway } })));
+async function renderProvider({
+  permission,
+  hasGateway = true,
+  hasPushService = true,
+}: PushOptions) {
+  mockFetch({ '/catalog': { providers: { push: hasGateway } }, '/me/push-token': {} });
   const filterForegroundPushes = jest.fn((_: (data: unknown) => boolean) => jest.fn());
   const notifications: Partial<NotificationAdapter> = {
     getPermission: () => Promise.resolve(permission),
@@ -67,12 +70,12 @@ async function renderProvider({ permission, hasGateway = true, hasPushService = 
 
 beforeEach(() => jest.clearAllMocks());
 
-test.each<[string, Situation]>([
+test.each<[string, PushOptions]>([
   ['permission is denied', { permission: 'denied' }],
   ['the server has no push gateway', { permission: 'granted', hasGateway: false }],
   ['the device has no push service', { permission: 'granted', hasPushService: false }],
-])('a banner shows when %s', async (_, situation) => {
-  const { receiveMessage } = await renderProvider(situation);
+])('a banner shows when %s', async (_, options) => {
+  const { receiveMessage } = await renderProvider(options);
 
   receiveMessage(OTHER_THREAD_ID);
 

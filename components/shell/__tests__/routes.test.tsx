@@ -1,11 +1,9 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
-import { Provider } from 'react-redux';
 
-import { RuntimeContext } from '@/hooks/useRuntime';
 import { createRuntime, startSession } from '@/store/runtime';
-import { motorist, RESPONSES, workshopOwner } from '@/test-support/responses';
-import { createTestDevice } from '@/test-support/runtime';
+import { mockFetch } from '@/test-support/fetch';
+import { motorist, RESPONSE_TIME, RESPONSES, workshopOwner } from '@/test-support/responses';
+import { createTestDevice, createWrapper } from '@/test-support/runtime';
 
 jest.mock('@/services/realtime/socket', () => ({
   ...jest.requireActual('@/services/realtime/socket'),
@@ -26,27 +24,15 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 // With an empty cache, the first test transforms the whole app.
 jest.setTimeout(300_000);
 
-const SETTLE_MS = 1000;
-
-const settle = () => act(() => jest.advanceTimersByTimeAsync(SETTLE_MS));
+const flushTimers = () => act(() => jest.advanceTimersByTimeAsync(1000));
 
 /** Starts the app on `url`, as a link does from a cold start. `user` is null when signed out. */
 async function startApp(user, url: string) {
-  jest.spyOn(globalThis, 'fetch').mockImplementation(async (request: Request) => {
-    const body = { ...RESPONSES, '/me': user }[new URL(request.url).pathname];
-    return body ? Response.json(body) : Response.json({}, { status: 404 });
-  });
+  mockFetch({ ...RESPONSES, '/me': user });
   const runtime = await createRuntime(createTestDevice());
   if (user) await startSession(runtime, { token: 'token', user });
-  renderRouter('./app', {
-    initialUrl: url,
-    wrapper: ({ children }) => (
-      <RuntimeContext value={runtime}>
-        <Provider store={runtime.store}>{children}</Provider>
-      </RuntimeContext>
-    ),
-  });
-  await settle();
+  renderRouter('./app', { initialUrl: url, wrapper: createWrapper(runtime) });
+  await flushTimers();
 }
 
 /** Returns the strings that are outside a `Text`. A phone throws on one; the test renderer does not. */
@@ -56,11 +42,8 @@ function listBareStrings(node): string[] {
   return (Array.isArray(node) ? node : (node.children ?? [])).flatMap(listBareStrings);
 }
 
-afterEach(async () => {
-  jest.clearAllTimers();
-  jest.useRealTimers();
-  await AsyncStorage.clear();
-});
+beforeEach(() => jest.useFakeTimers({ now: RESPONSE_TIME }));
+afterEach(() => jest.clearAllTimers());
 
 const USERS = {
   visitor: null,
@@ -120,7 +103,7 @@ test.each([
   await startApp(USERS[userName], url);
 
   fireEvent.press(await screen.findByLabelText('Back'));
-  await settle();
+  await flushTimers();
 
   expect(screen).toHavePathname(expectedPath);
 });

@@ -1,4 +1,3 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { contentApi } from '@/services/api/content';
@@ -36,11 +35,7 @@ function pressButton(name: string | RegExp) {
   fireEvent.press(screen.getByRole('button', { name }));
 }
 
-beforeEach(async () => {
-  jest.useFakeTimers({ advanceTimers: true });
-  await AsyncStorage.clear();
-});
-
+beforeEach(() => jest.useFakeTimers({ advanceTimers: true }));
 afterEach(() => jest.clearAllTimers());
 
 test.each([

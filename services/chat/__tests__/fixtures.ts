@@ -33,11 +33,8 @@ export function buildThread(overrides: Partial<Thread> = {}): Thread {
   };
 }
 
-export function listRange(firstSequence: number, lastSequence: number): number[] {
-  return Array.from(
-    { length: lastSequence - firstSequence + 1 },
-    (_, index) => firstSequence + index,
-  );
+export function listRange(first: number, last: number): number[] {
+  return Array.from({ length: last - first + 1 }, (_, index) => first + index);
 }
 
 /** Builds a page as the server gives it: newest first, with a cursor unless it reaches sequence 1. */

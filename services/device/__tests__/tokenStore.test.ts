@@ -12,11 +12,17 @@ jest.mock('expo-secure-store', () => {
   };
 });
 
-test('loads the saved token until it is cleared', async () => {
+test('loads the saved token', async () => {
   await tokenStore.save('token');
+
   expect(await tokenStore.load()).toBe('token');
+});
+
+test('loads null after it is cleared', async () => {
+  await tokenStore.save('token');
 
   await tokenStore.clear();
+
   expect(await tokenStore.load()).toBeNull();
 });
 
