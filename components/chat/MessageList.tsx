@@ -5,6 +5,7 @@ import { type NativeScrollEvent, StyleSheet, View } from 'react-native';
 import { PhotoViewer } from '@/components/photos/PhotoViewer';
 import { Button, ConfirmSheet, IconButton, spacing, useGutter } from '@/design-system';
 import { useAction } from '@/hooks/useAction';
+import { useItemDisclosure } from '@/hooks/useItemDisclosure';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { selectConversation } from '@/store/conversations';
 import { messageDiscarded } from '@/store/messageQueue';
@@ -43,13 +44,13 @@ export function MessageList({ threadId, items, listRef }: MessageListProps) {
   );
   const loadOlderPage = useAction(async () => threadSync?.loadOlderPage(threadId));
   const [viewedPhotoUri, setViewedPhotoUri] = useState<string | null>(null);
-  const [deletedClientId, setDeletedClientId] = useState<string | null>(null);
   const [showsLatestButton, setShowsLatestButton] = useState(false);
+  const deletion = useItemDisclosure<string>();
   const messageMenu = useMessageMenu();
 
   function deleteMessage() {
-    if (deletedClientId !== null) dispatch(messageDiscarded(deletedClientId));
-    setDeletedClientId(null);
+    if (deletion.item) dispatch(messageDiscarded(deletion.item));
+    deletion.close();
   }
 
   return (
@@ -64,7 +65,7 @@ export function MessageList({ threadId, items, listRef }: MessageListProps) {
             item={item}
             onOpenPhoto={setViewedPhotoUri}
             onOpenMenu={messageMenu.open}
-            onDelete={setDeletedClientId}
+            onDelete={deletion.open}
           />
         )}
         maintainVisibleContentPosition={FOLLOW_NEWEST_MESSAGE}
@@ -100,8 +101,7 @@ export function MessageList({ threadId, items, listRef }: MessageListProps) {
       )}
       {messageMenu.sheets}
       <ConfirmSheet
-        isOpen={deletedClientId !== null}
-        onClose={() => setDeletedClientId(null)}
+        {...deletion.sheetProps}
         title="Delete this message?"
         message="It wasn't sent, so only you have seen it."
         confirmLabel="Delete message"

@@ -2,8 +2,8 @@ import { router } from 'expo-router';
 
 import { MenuButton } from '@/components/common/MenuButton';
 import { BlockSheet } from '@/components/moderation/BlockSheet';
-import { ReportSheet } from '@/components/moderation/ReportSheet';
 import { useUnblock } from '@/components/moderation/useBlock';
+import { useReportSheet } from '@/components/moderation/useReportSheet';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { useAppSelector } from '@/hooks/useStore';
 import { useRole } from '@/hooks/useUser';
@@ -19,7 +19,7 @@ export function ThreadMenu({ thread, block }: { thread: Thread; block: Block | u
   );
   const unblock = useUnblock();
 
-  const reportSheet = useDisclosure();
+  const report = useReportSheet('message');
   const blockSheet = useDisclosure();
 
   const linkItems = listThreadLinks(thread, role).map(({ path, ...link }) => ({
@@ -36,7 +36,7 @@ export function ThreadMenu({ thread, block }: { thread: Thread; block: Block | u
           lastIncomingId !== undefined && {
             icon: 'flag-outline',
             title: 'Report their last message',
-            onPress: reportSheet.open,
+            onPress: () => report.open(lastIncomingId),
           },
           block
             ? { icon: 'ban-outline', title: 'Unblock', onPress: () => unblock.run(block) }
@@ -48,9 +48,7 @@ export function ThreadMenu({ thread, block }: { thread: Thread; block: Block | u
               },
         ]}
       />
-      {lastIncomingId && (
-        <ReportSheet {...reportSheet.sheetProps} subjectType="message" subjectId={lastIncomingId} />
-      )}
+      {report.sheet}
       <BlockSheet
         {...blockSheet.sheetProps}
         partyId={getOtherPartyId(thread, role)}

@@ -1,28 +1,25 @@
-import { useState } from 'react';
-
-import { ReportSheet } from '@/components/moderation/ReportSheet';
+import { useReportSheet } from '@/components/moderation/useReportSheet';
 import { ListRow, playSelectionHaptic, RowGroup, Sheet, Text } from '@/design-system';
-import { useDisclosure } from '@/hooks/useDisclosure';
+import { useItemDisclosure } from '@/hooks/useItemDisclosure';
 
 import type { TimelineItem } from './timeline';
 
 /** Returns the sheets behind a long press on a message: its text to copy, and Report for an incoming one. */
 export function useMessageMenu() {
-  const [item, setItem] = useState<TimelineItem | null>(null);
-  const menu = useDisclosure();
-  const report = useDisclosure();
+  const menu = useItemDisclosure<TimelineItem>();
+  const report = useReportSheet('message');
+  const { item } = menu;
   const reportableId = item && !item.isOwnSide ? item.messageId : null;
 
   function open(pressedItem: TimelineItem) {
     if (pressedItem.isOwnSide && pressedItem.body === '') return;
     playSelectionHaptic();
-    setItem(pressedItem);
-    menu.open();
+    menu.open(pressedItem);
   }
 
-  function openReport() {
+  function openReport(messageId: string) {
     menu.close();
-    report.open();
+    report.open(messageId);
   }
 
   const sheets = (
@@ -38,13 +35,15 @@ export function useMessageMenu() {
         ) : null}
         {reportableId !== null && (
           <RowGroup>
-            <ListRow icon="flag-outline" title="Report this message" onPress={openReport} />
+            <ListRow
+              icon="flag-outline"
+              title="Report this message"
+              onPress={() => openReport(reportableId)}
+            />
           </RowGroup>
         )}
       </Sheet>
-      {reportableId !== null && (
-        <ReportSheet {...report.sheetProps} subjectType="message" subjectId={reportableId} />
-      )}
+      {report.sheet}
     </>
   );
   return { open, sheets };

@@ -23,20 +23,24 @@ const reportSchema = z.object({
   details: buildTextSchema(LIMITS.ReportInput.details),
 });
 
-type Subject = Pick<ReportInput, 'subjectType' | 'subjectId'>;
+interface ReportSheetProps extends SheetProps {
+  subject: Pick<ReportInput, 'subjectType' | 'subjectId'>;
+}
 
-function ReportForm({ onSent, ...subject }: Subject & { onSent: () => void }) {
+/** The form lives outside the sheet's content, so closing the sheet keeps the draft. */
+export function ReportSheet({ subject, ...sheetProps }: ReportSheetProps) {
   const [createReport] = useCreateReportMutation();
   const form = useForm({ resolver: createResolver(reportSchema), defaultValues: { details: '' } });
   const reason = useController({ control: form.control, name: 'reason' });
   const { submit, isSubmitting } = useSubmit(form, async (values) => {
     await createReport({ reportInput: { ...subject, ...values } }).unwrap();
     toast.success("Thanks. We'll look into it.");
-    onSent();
+    sheetProps.onClose();
+    form.reset();
   });
 
   return (
-    <>
+    <Sheet {...sheetProps} title={`Report this ${subject.subjectType}`}>
       <Text color="secondary">Only Pitkaki sees your report.</Text>
       <Field label="Reason" error={reason.fieldState.error?.message}>
         <ChipGroup
@@ -56,14 +60,6 @@ function ReportForm({ onSent, ...subject }: Subject & { onSent: () => void }) {
         characterLimit={LIMITS.ReportInput.details.maxLength}
       />
       <Button label="Send report" isLoading={isSubmitting} onPress={submit} />
-    </>
-  );
-}
-
-export function ReportSheet({ isOpen, onClose, ...subject }: SheetProps & Subject) {
-  return (
-    <Sheet isOpen={isOpen} onClose={onClose} title={`Report this ${subject.subjectType}`}>
-      <ReportForm {...subject} onSent={onClose} />
     </Sheet>
   );
 }

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 
 import { getVisibleData, QueryContent } from '@/components/common/QueryContent';
 import type { StatusLabel } from '@/components/common/statuses';
-import { ReportSheet } from '@/components/moderation/ReportSheet';
+import { useReportSheet } from '@/components/moderation/useReportSheet';
 import { PhotoGrid } from '@/components/photos/PhotoGrid';
 import { ApprovalBanner } from '@/components/workshop-setup/ApprovalBanner';
 import {
@@ -20,7 +20,6 @@ import {
 } from '@/design-system';
 import { useNow } from '@/hooks/useClock';
 import { useLiveQueryOptions } from '@/hooks/useConnection';
-import { useDisclosure } from '@/hooks/useDisclosure';
 import type { RepairRequest } from '@/services/api/generated';
 import { useGetRequestQuery } from '@/services/api/repairs';
 import { formatDayAndTime, formatTimeLeft } from '@/utils/date';
@@ -83,7 +82,7 @@ function RequestContent({ request }: { request: RepairRequest }) {
 export function RequestViewScreen({ id }: { id: string }) {
   const query = useGetRequestQuery({ id }, useLiveQueryOptions());
   const isApproved = useIsApproved();
-  const reportSheet = useDisclosure();
+  const report = useReportSheet('request');
   const request = getVisibleData(query);
 
   function renderFooter() {
@@ -95,7 +94,7 @@ export function RequestViewScreen({ id }: { id: string }) {
   }
 
   const reportButton = request && (
-    <IconButton icon="flag-outline" label="Report this request" onPress={reportSheet.open} />
+    <IconButton icon="flag-outline" label="Report this request" onPress={() => report.open(id)} />
   );
   return (
     <Screen
@@ -106,7 +105,7 @@ export function RequestViewScreen({ id }: { id: string }) {
       <QueryContent query={query} subject="this request">
         {(loadedRequest) => <RequestContent request={loadedRequest} />}
       </QueryContent>
-      <ReportSheet {...reportSheet.sheetProps} subjectType="request" subjectId={id} />
+      {report.sheet}
     </Screen>
   );
 }

@@ -14,7 +14,7 @@ import {
   StatusPill,
   Text,
 } from '@/design-system';
-import { useDisclosure } from '@/hooks/useDisclosure';
+import { useItemDisclosure } from '@/hooks/useItemDisclosure';
 import { REFETCH_OPTIONS } from '@/services/api/base';
 import type { Quote } from '@/services/api/generated';
 import { useQuotePagesInfiniteQuery } from '@/services/api/repairs';
@@ -82,17 +82,11 @@ function SentQuoteCard({ quote, onWithdraw }: { quote: Quote; onWithdraw: () => 
 
 export function SentQuoteList() {
   const [filter, setFilter] = useState<Filter>('all');
-  const [selectedQuote, setSelectedQuote] = useState<Quote>();
-  const withdrawSheet = useDisclosure();
+  const withdrawal = useItemDisclosure<Quote>();
   const query = useQuotePagesInfiniteQuery(
     { status: filter === 'all' ? undefined : filter },
     REFETCH_OPTIONS,
   );
-
-  function confirmWithdrawal(quote: Quote) {
-    setSelectedQuote(quote);
-    withdrawSheet.open();
-  }
 
   return (
     <>
@@ -101,7 +95,7 @@ export function SentQuoteList() {
         subject="your quotes"
         header={<ChipGroup label="Status" options={FILTERS} value={filter} onChange={setFilter} />}
         renderItem={(quote) => (
-          <SentQuoteCard quote={quote} onWithdraw={() => confirmWithdrawal(quote)} />
+          <SentQuoteCard quote={quote} onWithdraw={() => withdrawal.open(quote)} />
         )}
         emptyState={
           <EmptyState
@@ -115,7 +109,7 @@ export function SentQuoteList() {
           />
         }
       />
-      {selectedQuote && <WithdrawSheet {...withdrawSheet.sheetProps} quote={selectedQuote} />}
+      {withdrawal.item && <WithdrawSheet {...withdrawal.sheetProps} quote={withdrawal.item} />}
     </>
   );
 }

@@ -1,8 +1,6 @@
-import { useState } from 'react';
-
 import { ConfirmSheet } from '@/design-system';
 import { useAction } from '@/hooks/useAction';
-import { useDisclosure } from '@/hooks/useDisclosure';
+import { useItemDisclosure } from '@/hooks/useItemDisclosure';
 import { useUser } from '@/hooks/useUser';
 import type { StaffMember } from '@/services/api/generated';
 import { useRemoveStaffMemberMutation } from '@/services/api/workshops';
@@ -13,17 +11,11 @@ import { describeDeparture } from './departure';
 export function useStaffRemoval(staff: StaffMember[]) {
   const userId = useUser()?.id;
   const [removeStaffMember] = useRemoveStaffMemberMutation();
-  const [member, setMember] = useState<StaffMember>();
-  const { open, close, sheetProps } = useDisclosure();
+  const { item: member, open, close, sheetProps } = useItemDisclosure<StaffMember>();
   const removal = useAction(async (id: string) => {
     await removeStaffMember({ id }).unwrap();
     close();
   });
-
-  function confirmRemoval(nextMember: StaffMember) {
-    setMember(nextMember);
-    open();
-  }
 
   function getWording(removedMember: StaffMember) {
     return removedMember.id === userId
@@ -49,5 +41,5 @@ export function useStaffRemoval(staff: StaffMember[]) {
       onConfirm={() => removal.run(member.id)}
     />
   );
-  return { confirmRemoval, sheet };
+  return { confirmRemoval: open, sheet };
 }

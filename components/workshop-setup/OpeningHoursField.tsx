@@ -1,8 +1,7 @@
-import { useState } from 'react';
 import { useController } from 'react-hook-form';
 
 import { Button, FieldError, ListRow, RowGroup, Sheet } from '@/design-system';
-import { useDisclosure } from '@/hooks/useDisclosure';
+import { useItemDisclosure } from '@/hooks/useItemDisclosure';
 import {
   formatOpeningPeriod,
   formatWeekdayRange,
@@ -18,14 +17,9 @@ const USUAL_GROUP: OpeningGroup = { weekdays: [1, 2, 3, 4, 5, 6], period: USUAL_
 
 export function OpeningHoursField({ control }: { control: WorkshopFormControl }) {
   const { field, fieldState } = useController({ control, name: 'openingHours' });
-  const [editedGroup, setEditedGroup] = useState(USUAL_GROUP);
-  const sheet = useDisclosure();
+  const sheet = useItemDisclosure<OpeningGroup>();
+  const editedGroup = sheet.item ?? USUAL_GROUP;
   const hasHours = field.value.length > 0;
-
-  function editGroup(group: OpeningGroup) {
-    setEditedGroup(group);
-    sheet.open();
-  }
 
   function applyGroup(group: OpeningGroup) {
     field.onChange(setOpeningPeriod(field.value, group));
@@ -41,7 +35,7 @@ export function OpeningHoursField({ control }: { control: WorkshopFormControl })
               key={group.weekdays[0]}
               title={formatWeekdayRange(group.weekdays)}
               subtitle={formatOpeningPeriod(group.period)}
-              onPress={() => editGroup(group)}
+              onPress={() => sheet.open(group)}
             />
           ))
         ) : (
@@ -49,7 +43,7 @@ export function OpeningHoursField({ control }: { control: WorkshopFormControl })
             icon="time-outline"
             title="Add opening hours"
             subtitle="Optional. Motorists book drop-offs within them."
-            onPress={() => editGroup(USUAL_GROUP)}
+            onPress={() => sheet.open(USUAL_GROUP)}
           />
         )}
       </RowGroup>

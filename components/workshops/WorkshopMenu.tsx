@@ -1,13 +1,13 @@
 import { MenuButton } from '@/components/common/MenuButton';
 import { BlockSheet } from '@/components/moderation/BlockSheet';
-import { ReportSheet } from '@/components/moderation/ReportSheet';
 import { useBlock, useUnblock } from '@/components/moderation/useBlock';
+import { useReportSheet } from '@/components/moderation/useReportSheet';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import type { Workshop } from '@/services/api/generated';
 
 /** A motorist's button for reporting and blocking a workshop. */
 export function WorkshopMenu({ workshop: { id, name } }: { workshop: Workshop }) {
-  const reportSheet = useDisclosure();
+  const report = useReportSheet('workshop');
   const blockSheet = useDisclosure();
   const block = useBlock(id);
   const unblock = useUnblock();
@@ -17,7 +17,7 @@ export function WorkshopMenu({ workshop: { id, name } }: { workshop: Workshop })
       <MenuButton
         title={name}
         items={[
-          { icon: 'flag-outline', title: 'Report this workshop', onPress: reportSheet.open },
+          { icon: 'flag-outline', title: 'Report this workshop', onPress: () => report.open(id) },
           block
             ? {
                 icon: 'ban-outline',
@@ -32,7 +32,7 @@ export function WorkshopMenu({ workshop: { id, name } }: { workshop: Workshop })
               },
         ]}
       />
-      <ReportSheet {...reportSheet.sheetProps} subjectType="workshop" subjectId={id} />
+      {report.sheet}
       <BlockSheet {...blockSheet.sheetProps} partyId={id} name={name} />
     </>
   );

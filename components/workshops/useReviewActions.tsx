@@ -1,7 +1,5 @@
-import { useState } from 'react';
-
-import { ReportSheet } from '@/components/moderation/ReportSheet';
-import { useDisclosure } from '@/hooks/useDisclosure';
+import { useReportSheet } from '@/components/moderation/useReportSheet';
+import { useItemDisclosure } from '@/hooks/useItemDisclosure';
 import { useUser } from '@/hooks/useUser';
 import type { Review } from '@/services/api/generated';
 
@@ -10,29 +8,18 @@ import { ReplySheet } from './ReplySheet';
 /** Returns the handlers of a `ReviewCard` and the sheets that they open. Only the staff of `workshopId` may reply. */
 export function useReviewActions(workshopId: string) {
   const isOwnWorkshop = useUser()?.workshopId === workshopId;
-  const [repliedReview, setRepliedReview] = useState<Review>();
-  const [reportedId, setReportedId] = useState('');
-  const replySheet = useDisclosure();
-  const reportSheet = useDisclosure();
-
-  function startReply(review: Review) {
-    setRepliedReview(review);
-    replySheet.open();
-  }
-
-  function startReport(review: Review) {
-    setReportedId(review.id);
-    reportSheet.open();
-  }
+  const reply = useItemDisclosure<Review>();
+  const report = useReportSheet('review');
 
   return {
-    handlers: { onReply: isOwnWorkshop ? startReply : undefined, onReport: startReport },
+    handlers: {
+      onReply: isOwnWorkshop ? reply.open : undefined,
+      onReport: (review: Review) => report.open(review.id),
+    },
     sheets: (
       <>
-        {repliedReview && (
-          <ReplySheet key={repliedReview.id} review={repliedReview} {...replySheet.sheetProps} />
-        )}
-        <ReportSheet subjectType="review" subjectId={reportedId} {...reportSheet.sheetProps} />
+        {reply.item && <ReplySheet key={reply.item.id} review={reply.item} {...reply.sheetProps} />}
+        {report.sheet}
       </>
     ),
   };
