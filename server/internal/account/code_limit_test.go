@@ -21,6 +21,10 @@ func withAddressLimit(maxCount int) testserver.Option {
 	return func(settings *config.Config, _ *app.Dependencies) { settings.CodeLimits.PerAddressPerHour = maxCount }
 }
 
+func withSMSLimit(maxCount int) testserver.Option {
+	return func(settings *config.Config, _ *app.Dependencies) { settings.CodeLimits.SMSPerDay = maxCount }
+}
+
 func TestContactWaitsThirtySecondsBetweenCodes(t *testing.T) {
 	server := testserver.Start(t)
 	requestCode(t, server, emailAddress)
@@ -91,14 +95,26 @@ func TestAddressLimitCountsIPv6NetworkAsOneAddress(t *testing.T) {
 	assert.NoError(t, accounts.RequestSignInCode(t.Context(), "second@example.com", "2001:db8:0:2::1"))
 }
 
-func TestDailySMSCapLeavesEmailAvailable(t *testing.T) {
-	server := testserver.Start(t, func(settings *config.Config, _ *app.Dependencies) { settings.CodeLimits.SMSPerDay = 1 })
+func TestDailySMSCapCountsEveryNumber(t *testing.T) {
+	server := testserver.Start(t, withSMSLimit(1))
 	requestCode(t, server, "+6581234567")
 
 	retrySeconds := requireRetryAfter(t, postCodeRequest(t, server, phoneNumber))
 
 	assert.InDelta(t, 24*3600, retrySeconds, toleranceSeconds)
+}
+
+func TestDailySMSCapLeavesEmailAvailable(t *testing.T) {
+	server := testserver.Start(t, withSMSLimit(1))
+	requestCode(t, server, phoneNumber)
+
 	postCodeRequest(t, server, emailAddress).RequireStatus(t, http.StatusNoContent)
+}
+
+func TestSMSCapOfZeroSendsNoSMS(t *testing.T) {
+	server := testserver.Start(t, withSMSLimit(0))
+
+	postCodeRequest(t, server, phoneNumber).RequireStatus(t, http.StatusTooManyRequests)
 }
 
 func TestContactChangeSharesSignInLimits(t *testing.T) {
