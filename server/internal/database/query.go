@@ -64,7 +64,8 @@ func ViolatesConstraint(err error, name string) bool {
 	return ok && pgError.ConstraintName == name
 }
 
-// LockUser serializes the transactions that count one user's rows, and fails once the account is deleted.
+// LockUser serializes the transactions that count one user's rows or store their personal data with each other
+// and with account deletion. It fails once the account is deleted.
 func LockUser(tx *gorm.DB, userID uuid.UUID) error {
 	result := tx.Exec("SELECT FROM users WHERE id = ? AND deleted_at IS NULL FOR NO KEY UPDATE", userID)
 	return RequireAffectedRow(result, "account")

@@ -20,6 +20,10 @@ type jobChange func(tx *gorm.DB, now time.Time, job JobView) error
 // changeJob applies change to a job to which actor is a party, and returns the committed job.
 func (service *Service) changeJob(ctx context.Context, actor model.Actor, id uuid.UUID, change jobChange) (JobView, error) {
 	err := service.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		// The user lock keeps a rating's comment or a change order's photo from outliving its author's account.
+		if err := database.LockUser(tx, actor.UserID); err != nil {
+			return err
+		}
 		// Collection writes to the vehicle, which precedes the job in the lock order.
 		if err := lockVehicles(tx, whereJobParty(tx.Table("jobs"), actor).Select("vehicle_id").Where("id = ?", id)); err != nil {
 			return err

@@ -20,9 +20,6 @@ func (service *Service) RateJob(ctx context.Context, actor model.Actor, jobID uu
 	}
 	job, err := service.changeJob(ctx, actor, jobID, func(tx *gorm.DB, _ time.Time, job JobView) error {
 		switch {
-		case job.Motorist.DeletedAt != nil:
-			// The account was deleted while this call waited for its locks, so the comment must not be stored.
-			return apperror.NotFound("account")
 		case job.Status != model.JobCollected:
 			return apperror.Conflict("job_not_collected", "You can rate a job once you have collected your vehicle.")
 		case job.Rating != nil:
