@@ -67,8 +67,8 @@ func (app *App) startWorkers(ctx context.Context, workers *sync.WaitGroup) <-cha
 				app.Notifications.HandleEvent(change)
 				app.hub.ForwardEvent(ctx, change)
 			},
-			OnConnect: func(ctx context.Context) {
-				app.hub.ReconnectClients(ctx)
+			OnConnect: func() {
+				app.hub.ReconnectClients()
 				markListening()
 			},
 		})

@@ -18,7 +18,7 @@ const reconnectDelay = 500 * time.Millisecond
 type Subscriber struct {
 	OnEvent func(ctx context.Context, event Event)
 	// OnConnect runs on each connection. Events published while disconnected are lost.
-	OnConnect func(ctx context.Context)
+	OnConnect func()
 }
 
 // Listen feeds subscriber until ctx ends, reconnecting to databaseURL after a failure.
@@ -47,7 +47,7 @@ func (handler notificationHandler) HandleNotification(ctx context.Context, notif
 	return nil
 }
 
-func (handler notificationHandler) HandleBacklog(ctx context.Context, _ string, _ *pgx.Conn) error {
-	handler.subscriber.OnConnect(ctx)
+func (handler notificationHandler) HandleBacklog(context.Context, string, *pgx.Conn) error {
+	handler.subscriber.OnConnect()
 	return nil
 }

@@ -24,8 +24,6 @@ func (hub *Hub) authenticateSocket(client *socket.Socket, next func(*socket.Exte
 		next(socket.NewExtendedError(refusal.Message, refusal))
 		return
 	}
-	// The library confirms the connection before it emits "connection", so a listener added there can miss the first event.
-	client.OnAny(func(arguments ...any) { hub.handleEvent(client, arguments) })
 	holdFirstPacket(client)
 	next(nil)
 }
@@ -64,9 +62,12 @@ func (hub *Hub) joinRooms(ctx context.Context, client *socket.Socket) error {
 	return nil
 }
 
-// acceptSocket checks a connected client again, because an access change that committed during the
-// handshake did not find it in its room.
+// acceptSocket runs on the socket's own queue, ahead of its first event.
 func (hub *Hub) acceptSocket(client *socket.Socket) {
+	client.OnAny(func(arguments ...any) { hub.handleEvent(client, arguments) })
+	releaseFirstPacket(client)
+
+	// An access change that committed during the handshake did not find client in its room.
 	ctx, cancel := context.WithTimeout(context.Background(), handlerTimeout)
 	defer cancel()
 	if actor, err := hub.authenticate(ctx, client); err != nil || actor != client.Data() {

@@ -2,7 +2,6 @@
 package realtime
 
 import (
-	"context"
 	"log/slog"
 	"net/http"
 	"time"
@@ -48,11 +47,7 @@ func NewHub(services Services, logger *slog.Logger) *Hub {
 
 	hub := &Hub{Services: services, server: socket.NewServer(nil, options), logger: logger}
 	hub.server.Use(hub.authenticateSocket)
-	_ = hub.server.On("connection", func(arguments ...any) {
-		client := arguments[0].(*socket.Socket)
-		releaseFirstPacket(client)
-		hub.acceptSocket(client)
-	})
+	_ = hub.server.On("connection", func(arguments ...any) { hub.acceptSocket(arguments[0].(*socket.Socket)) })
 	// ServeHandler creates the engine.
 	hub.handler = hub.server.ServeHandler(nil)
 	_ = hub.server.Engine().On("connection", func(arguments ...any) { limitConnection(arguments[0].(engine.Socket)) })
@@ -62,11 +57,14 @@ func NewHub(services Services, logger *slog.Logger) *Hub {
 // GetHandler returns the handler of /socket.io/.
 func (hub *Hub) GetHandler() http.Handler { return hub.handler }
 
+// CountSockets returns the number of clients connected to this instance.
+func (hub *Hub) CountSockets() int { return hub.server.Sockets().Sockets().Len() }
+
 // Close closes every socket's transport, after which clients reconnect by themselves.
 func (hub *Hub) Close() { hub.server.Close(nil) }
 
 // ReconnectClients makes every client reconnect, which checks its access again and makes it catch up.
-func (hub *Hub) ReconnectClients(context.Context) {
+func (hub *Hub) ReconnectClients() {
 	for _, client := range hub.server.Sockets().Sockets().Values() {
 		client.Conn().Close(false)
 	}
