@@ -28,6 +28,13 @@ func whereParticipant(query *gorm.DB, actor model.Actor) *gorm.DB {
 	)`)
 }
 
+// redact hides the plate from a workshop that does not hold the request's job.
+func (thread *ThreadDetail) redact(actor model.Actor) {
+	if actor.Role != model.RoleMotorist && thread.JobID == nil {
+		thread.Vehicle.Plate = nil
+	}
+}
+
 // checkSend refuses a new message from actor in thread.
 func (service *Service) checkSend(tx *gorm.DB, actor model.Actor, thread ThreadDetail) error {
 	switch {

@@ -12,7 +12,7 @@ import (
 	"pitkaki/server/internal/model"
 )
 
-// ThreadDetail is a thread with its parties and request. It is not yet filtered for a viewer.
+// ThreadDetail is a thread with its parties and request, as one viewer may see it.
 type ThreadDetail struct {
 	model.Thread
 	// JobID is set when this thread's workshop has the request's job.
@@ -22,13 +22,10 @@ type ThreadDetail struct {
 	WorkshopName       string
 	IsWorkshopApproved bool
 	IsWorkshopUnlisted bool
-	Category           *string
-	VehiclePlate       *string
-	VehicleMake        *string
-	VehicleModel       *string
-	VehicleYear        *int
-	VehicleMileageKm   *int
-	LastMessage        *model.Message `gorm:"-"`
+	// Category and Vehicle are set for a job thread.
+	Category    *string
+	Vehicle     model.VehicleSnapshot `gorm:"embedded;embeddedPrefix:vehicle_"`
+	LastMessage *model.Message        `gorm:"-"`
 }
 
 // UnreadCounts holds the number of unread messages in each kind of thread.
@@ -53,7 +50,7 @@ func (service *Service) ListThreads(
 	if err != nil {
 		return page, err
 	}
-	return page, loadLastMessages(db, page.Items)
+	return page, completeThreadDetails(db, actor, page.Items)
 }
 
 // GetThread returns one of the actor's threads.
@@ -67,7 +64,7 @@ func (service *Service) GetThread(ctx context.Context, actor model.Actor, id uui
 		return thread, err
 	}
 	threads := []ThreadDetail{thread}
-	err = loadLastMessages(db, threads)
+	err = completeThreadDetails(db, actor, threads)
 	return threads[0], err
 }
 
@@ -108,6 +105,14 @@ func takeThreadDetail(db *gorm.DB, actor model.Actor, id uuid.UUID) (ThreadDetai
 
 func takeThread(db *gorm.DB, actor model.Actor, id uuid.UUID) (model.Thread, error) {
 	return database.TakeRow[model.Thread](whereParticipant(db, actor).Where("threads.id = ?", id), "chat")
+}
+
+// completeThreadDetails redacts threads for actor and adds their last messages.
+func completeThreadDetails(db *gorm.DB, actor model.Actor, threads []ThreadDetail) error {
+	for index := range threads {
+		threads[index].redact(actor)
+	}
+	return loadLastMessages(db, threads)
 }
 
 // loadLastMessages sets LastMessage on each of threads, in one query.

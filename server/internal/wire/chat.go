@@ -28,12 +28,7 @@ func ToThread(row chat.ThreadDetail, viewerRole model.Role) openapi.Thread {
 	}
 	if row.Category != nil {
 		thread.CategoryName = new(catalog.GetCategoryName(*row.Category))
-		thread.Vehicle = &openapi.VehicleSnapshot{
-			Make: row.VehicleMake, Model: row.VehicleModel, Year: row.VehicleYear, MileageKm: row.VehicleMileageKm,
-		}
-		if viewerRole == model.RoleMotorist || row.JobID != nil {
-			thread.Vehicle.Plate = row.VehiclePlate
-		}
+		thread.Vehicle = new(ToVehicleSnapshot(row.Vehicle))
 	}
 	return thread
 }
