@@ -85,20 +85,6 @@ func deleteSessions(tx *gorm.DB, userID uuid.UUID, conditions ...any) error {
 	return event.PublishAccessChange(tx, event.UserRoom(userID))
 }
 
-// SetPushToken moves token to the actor's session from any other.
-func (service *Service) SetPushToken(ctx context.Context, actor model.Actor, token, platform string) error {
-	return service.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		if err := tx.Exec("SELECT pg_advisory_xact_lock(hashtext(?))", token).Error; err != nil {
-			return fmt.Errorf("lock push token: %w", err)
-		}
-		if err := tx.Model(&model.Session{}).Where("push_token = ?", token).Update("push_token", nil).Error; err != nil {
-			return fmt.Errorf("release push token: %w", err)
-		}
-		return tx.Model(&model.Session{}).Where("id = ?", actor.SessionID).
-			Updates(map[string]any{"push_token": token, "push_platform": platform}).Error
-	})
-}
-
 func (service *Service) createSession(tx *gorm.DB, userID uuid.UUID) (string, error) {
 	session := model.Session{ID: uuid.New(), UserID: userID, LastUsedAt: service.clock.Now()}
 	if err := tx.Create(&session).Error; err != nil {

@@ -63,6 +63,15 @@ func ListAreaIDs() []string {
 	return ids
 }
 
+// ListServiceIDs returns the id of every service.
+func ListServiceIDs() []string {
+	ids := make([]string, len(Services))
+	for index, service := range Services {
+		ids[index] = service.ID
+	}
+	return ids
+}
+
 func getEntryName(entries []Entry, id string) string {
 	for _, entry := range entries {
 		if entry.ID == id {

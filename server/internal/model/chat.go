@@ -57,11 +57,3 @@ type Message struct {
 
 // RecipientRole returns the side that reads the message.
 func (message Message) RecipientRole() Role { return message.SenderRole.Opposite() }
-
-// Opposite returns the other side of the marketplace.
-func (role Role) Opposite() Role {
-	if role == RoleMotorist {
-		return RoleWorkshop
-	}
-	return RoleMotorist
-}

@@ -2,13 +2,9 @@
 package moderation
 
 import (
-	"fmt"
-
-	"github.com/google/uuid"
 	"gorm.io/gorm"
 
 	"pitkaki/server/internal/calendar"
-	"pitkaki/server/internal/model"
 )
 
 // Service records reports and blocks.
@@ -20,15 +16,4 @@ type Service struct {
 // NewService returns a Service.
 func NewService(db *gorm.DB, clock calendar.Clock) *Service {
 	return &Service{db: db, clock: clock}
-}
-
-// EraseUser deletes the reports that userID wrote and the blocks to which that motorist is a party.
-func EraseUser(tx *gorm.DB, userID uuid.UUID) error {
-	if err := tx.Where("reporter_id = ?", userID).Delete(&model.Report{}).Error; err != nil {
-		return fmt.Errorf("delete reports of user %s: %w", userID, err)
-	}
-	if err := tx.Where("motorist_id = ?", userID).Delete(&model.Block{}).Error; err != nil {
-		return fmt.Errorf("delete blocks of user %s: %w", userID, err)
-	}
-	return nil
 }

@@ -1,4 +1,3 @@
-// Package notification stores notifications, serves the inbox and sends pushes.
 package notification
 
 import (

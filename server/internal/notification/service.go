@@ -1,3 +1,4 @@
+// Package notification stores notifications, serves the inbox and sends pushes.
 package notification
 
 import (

@@ -16,6 +16,14 @@ const (
 	activeJobCondition   = "jobs.status IN ('booked', 'in_progress', 'ready')"
 )
 
+// requireParty refuses a user who is neither a motorist nor on a workshop's staff.
+func requireParty(actor model.Actor) error {
+	if err := actor.RequireRegistered(); err != nil || actor.Role == model.RoleMotorist {
+		return err
+	}
+	return actor.RequireWorkshop()
+}
+
 // buildRequestAccessCondition returns the SQL condition, with its arguments, for the requests that actor may read.
 func buildRequestAccessCondition(actor model.Actor, now time.Time) (string, []any) {
 	if actor.Role == model.RoleMotorist {

@@ -6,6 +6,8 @@ import (
 	"time"
 
 	"pitkaki/server/internal/calendar"
+	"pitkaki/server/internal/catalog"
+	"pitkaki/server/internal/model"
 )
 
 // formatPrice formats a non-negative amount as users read it, such as "S$250" or "S$1,250.50".
@@ -40,4 +42,20 @@ func truncateText(text string, maxLength int) string {
 		return text
 	}
 	return string(codePoints[:maxLength-1]) + "…"
+}
+
+// getWorkName returns the category's name, unless the motorist was not sure of it.
+func getWorkName(request model.Request) string {
+	if request.Category == "not-sure" {
+		return "Diagnosis and repair"
+	}
+	return catalog.GetCategoryName(request.Category)
+}
+
+// getPlate returns the request's plate, or a generic noun once account deletion has erased it.
+func getPlate(request model.Request) string {
+	if request.Vehicle.Plate == nil {
+		return "the vehicle"
+	}
+	return *request.Vehicle.Plate
 }

@@ -8,7 +8,6 @@ import (
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
-	"pitkaki/server/internal/catalog"
 	"pitkaki/server/internal/database"
 	"pitkaki/server/internal/model"
 )
@@ -40,14 +39,6 @@ func (view JobView) DefaultWorkDone() string {
 		}
 	}
 	return truncateText(strings.Join(items, "; "), maxWorkDoneLength)
-}
-
-// getWorkName returns the category's name, unless the motorist was not sure of it.
-func getWorkName(request model.Request) string {
-	if request.Category == "not-sure" {
-		return "Diagnosis and repair"
-	}
-	return catalog.GetCategoryName(request.Category)
 }
 
 // JobGroup selects active or closed jobs.

@@ -23,14 +23,6 @@ func buildRequesterNotification(request model.Request, kind model.NotificationKi
 	}
 }
 
-// getPlate returns the request's plate, or a generic noun once account deletion has erased it.
-func getPlate(request model.Request) string {
-	if request.Vehicle.Plate == nil {
-		return "the vehicle"
-	}
-	return *request.Vehicle.Plate
-}
-
 func buildQuoteReceivedNotification(request model.Request, quote model.Quote, workshop model.Workshop) model.Notification {
 	return buildRequesterNotification(request, "quote_received", "New quote: "+formatPrice(quote.PriceCents),
 		fmt.Sprintf("%s can do the work on %s in about %s.", workshop.Name, getPlate(request), formatCount(quote.EstHours, "hour")))

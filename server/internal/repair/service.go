@@ -8,7 +8,6 @@ import (
 	"gorm.io/gorm"
 
 	"pitkaki/server/internal/calendar"
-	"pitkaki/server/internal/model"
 )
 
 // Service runs the marketplace.
@@ -20,12 +19,4 @@ type Service struct {
 // NewService returns a Service.
 func NewService(db *gorm.DB, clock calendar.Clock) *Service {
 	return &Service{db: db, clock: clock}
-}
-
-// requireParty refuses a user who is neither a motorist nor on a workshop's staff.
-func requireParty(actor model.Actor) error {
-	if err := actor.RequireRegistered(); err != nil || actor.Role == model.RoleMotorist {
-		return err
-	}
-	return actor.RequireWorkshop()
 }

@@ -23,6 +23,17 @@ func ToVehicle(row model.Vehicle) openapi.Vehicle {
 	}
 }
 
+// ToVehicleSnapshot converts a snapshot from which the domain has removed what the viewer may not see.
+func ToVehicleSnapshot(snapshot model.VehicleSnapshot) openapi.VehicleSnapshot {
+	return openapi.VehicleSnapshot{
+		Plate:     snapshot.Plate,
+		Make:      snapshot.Make,
+		Model:     snapshot.Model,
+		Year:      snapshot.Year,
+		MileageKm: snapshot.MileageKm,
+	}
+}
+
 // FromVehicleInput converts a request body. Reminders default to on.
 func FromVehicleInput(input openapi.VehicleInput) vehicle.Input {
 	return vehicle.Input{

@@ -28,7 +28,7 @@ func buildWorkshop(input Input) (model.Workshop, error) {
 	messages := map[string]string{}
 
 	var ok bool
-	if workshop.Services, ok = selectCatalogIDs(listServiceIDs(), input.Services); !ok {
+	if workshop.Services, ok = selectCatalogIDs(catalog.ListServiceIDs(), input.Services); !ok {
 		messages["services"] = "Choose services from the list."
 	}
 	if input.Areas == nil {
@@ -60,14 +60,6 @@ func selectCatalogIDs(catalogIDs, chosenIDs []string) ([]string, bool) {
 		return nil, false
 	}
 	return slices.DeleteFunc(slices.Clone(catalogIDs), func(id string) bool { return !slices.Contains(chosenIDs, id) }), true
-}
-
-func listServiceIDs() []string {
-	ids := make([]string, len(catalog.Services))
-	for index, entry := range catalog.Services {
-		ids[index] = entry.ID
-	}
-	return ids
 }
 
 // sortOpeningHours returns a non-nil copy of days, Monday first.

@@ -48,6 +48,13 @@ func (service *Service) GetOwnProfile(ctx context.Context, actor model.Actor) (P
 	return loadProfile(service.db.WithContext(ctx), actor, actor.WorkshopID)
 }
 
+// ListServedAreas returns the area ids of the actor's workshop.
+func (service *Service) ListServedAreas(ctx context.Context, actor model.Actor) ([]string, error) {
+	query := service.db.WithContext(ctx).Select("areas").Where("id = ?", actor.WorkshopID)
+	workshop, err := database.TakeRow[model.Workshop](query, "workshop")
+	return workshop.Areas, err
+}
+
 func loadProfile(db *gorm.DB, actor model.Actor, id uuid.UUID) (Profile, error) {
 	listing, err := takeVisibleListing(db, actor, id)
 	if err != nil {

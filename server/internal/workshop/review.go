@@ -105,3 +105,17 @@ func containsPlate(text, plate string) bool {
 	}
 	return regexp.MustCompile(`(?i)\b` + strings.Join(characters, `[\s\p{Z}-]*`) + `\b`).MatchString(text)
 }
+
+func countStars(db *gorm.DB, workshopID uuid.UUID) ([5]int, error) {
+	var starCounts [5]int
+	var rows []struct{ Stars, RatingCount int }
+	err := db.Table("ratings").Select("stars, count(*) AS rating_count").
+		Where("workshop_id = ?", workshopID).Group("stars").Scan(&rows).Error
+	if err != nil {
+		return starCounts, fmt.Errorf("count stars of workshop %s: %w", workshopID, err)
+	}
+	for _, row := range rows {
+		starCounts[row.Stars-1] = row.RatingCount
+	}
+	return starCounts, nil
+}

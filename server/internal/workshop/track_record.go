@@ -37,17 +37,3 @@ func calculateTrackRecord(db *gorm.DB, workshopID uuid.UUID) (*TrackRecord, erro
 	}
 	return &record, nil
 }
-
-func countStars(db *gorm.DB, workshopID uuid.UUID) ([5]int, error) {
-	var starCounts [5]int
-	var rows []struct{ Stars, RatingCount int }
-	err := db.Table("ratings").Select("stars, count(*) AS rating_count").
-		Where("workshop_id = ?", workshopID).Group("stars").Scan(&rows).Error
-	if err != nil {
-		return starCounts, fmt.Errorf("count stars of workshop %s: %w", workshopID, err)
-	}
-	for _, row := range rows {
-		starCounts[row.Stars-1] = row.RatingCount
-	}
-	return starCounts, nil
-}

@@ -36,31 +36,6 @@ func (service *Service) SetDropOff(ctx context.Context, actor model.Actor, jobID
 	})
 }
 
-// ReportDelay records a later estimate for a job in progress. The agreed estimate is unchanged.
-func (service *Service) ReportDelay(ctx context.Context, actor model.Actor, jobID uuid.UUID, readyAt time.Time, reason string) (JobView, error) {
-	if err := actor.RequireWorkshop(); err != nil {
-		return JobView{}, err
-	}
-	return service.changeJob(ctx, actor, jobID, func(tx *gorm.DB, now time.Time, job JobView) error {
-		if job.Status != model.JobInProgress {
-			return newJobStatusError(job.Status)
-		}
-		if isSameTime(job.RevisedReadyAt, &readyAt) && *job.DelayReason == reason {
-			return nil
-		}
-		if err := validateUpcomingTime("readyAt", readyAt, now); err != nil {
-			return err
-		}
-		if agreedReadyAt := *job.EstimatedReadyAt(); !readyAt.After(agreedReadyAt) {
-			return apperror.InvalidField("readyAt", fmt.Sprintf("Choose a time after the agreed one, %s.", formatDateTime(agreedReadyAt)))
-		}
-		if err := updateJob(tx, job.ID, map[string]any{"revised_ready_at": readyAt, "delay_reason": reason}); err != nil {
-			return err
-		}
-		return announceJob(tx, job.Job, buildJobDelayedNotification(job, readyAt, reason))
-	})
-}
-
 func validateDropOff(dropOffAt *time.Time, quote model.Quote, workshop model.Workshop, now time.Time) error {
 	const field = "dropOffAt"
 	if dropOffAt == nil {
@@ -78,16 +53,6 @@ func validateDropOff(dropOffAt *time.Time, quote model.Quote, workshop model.Wor
 	return nil
 }
 
-func validateUpcomingTime(field string, instant, now time.Time) error {
-	if !instant.After(now) {
-		return apperror.InvalidField(field, "That time has passed. Choose a later one.")
-	}
-	if instant.After(now.AddDate(1, 0, 0)) {
-		return apperror.InvalidField(field, "Choose a time within the next 12 months.")
-	}
-	return nil
-}
-
 // isOpenAt reports whether instant is at or after a day's opening time and before its closing time.
 func isOpenAt(openingHours []model.OpeningHours, instant time.Time) bool {
 	localTime := instant.In(calendar.Singapore)
@@ -96,12 +61,4 @@ func isOpenAt(openingHours []model.OpeningHours, instant time.Time) bool {
 		// Sunday is 7 in ISO 8601 and 0 in Go.
 		return time.Weekday(day.Weekday%7) == localTime.Weekday() && day.OpensAt <= timeOfDay && timeOfDay < day.ClosesAt
 	})
-}
-
-// isSameTime compares two optional times at PostgreSQL's precision.
-func isSameTime(first, second *time.Time) bool {
-	if first == nil || second == nil {
-		return first == second
-	}
-	return first.UnixMicro() == second.UnixMicro()
 }
