@@ -50,7 +50,7 @@ func (service *Service) ListThreads(
 	if err != nil {
 		return page, err
 	}
-	return page, completeThreadDetails(db, actor, page.Items)
+	return page, prepareThreadDetails(db, actor, page.Items)
 }
 
 // GetThread returns one of the actor's threads.
@@ -64,7 +64,7 @@ func (service *Service) GetThread(ctx context.Context, actor model.Actor, id uui
 		return thread, err
 	}
 	threads := []ThreadDetail{thread}
-	err = completeThreadDetails(db, actor, threads)
+	err = prepareThreadDetails(db, actor, threads)
 	return threads[0], err
 }
 
@@ -107,8 +107,8 @@ func takeThread(db *gorm.DB, actor model.Actor, id uuid.UUID) (model.Thread, err
 	return database.TakeRow[model.Thread](whereParticipant(db, actor).Where("threads.id = ?", id), "chat")
 }
 
-// completeThreadDetails redacts threads for actor and adds their last messages.
-func completeThreadDetails(db *gorm.DB, actor model.Actor, threads []ThreadDetail) error {
+// prepareThreadDetails redacts threads for actor and adds their last messages.
+func prepareThreadDetails(db *gorm.DB, actor model.Actor, threads []ThreadDetail) error {
 	for index := range threads {
 		threads[index].redact(actor)
 	}

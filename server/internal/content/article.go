@@ -11,12 +11,12 @@ import (
 )
 
 // ListArticles returns published articles, newest first. A nil category selects all of them.
-func (service *Service) ListArticles(ctx context.Context, category *string, request database.PageRequest) (database.Page[model.Article], error) {
+func (service *Service) ListArticles(ctx context.Context, category *string, pageRequest database.PageRequest) (database.Page[model.Article], error) {
 	query := service.selectPublished(ctx)
 	if category != nil {
 		query = query.Where("category = ?", *category)
 	}
-	return database.FindNewestFirst(query, request, "published_at", "id", func(article model.Article) database.TimeKey {
+	return database.FindNewestFirst(query, pageRequest, "published_at", "id", func(article model.Article) database.TimeKey {
 		return database.TimeKey{Time: article.PublishedAt, ID: article.ID}
 	})
 }

@@ -17,8 +17,8 @@ func (h *handlers) ListHotlines(ctx context.Context, _ openapi.ListHotlinesReque
 }
 
 func (h *handlers) ListArticles(ctx context.Context, request openapi.ListArticlesRequestObject) (openapi.ListArticlesResponseObject, error) {
-	params := request.Params
-	page, err := h.Content.ListArticles(ctx, (*string)(params.Category), database.PageRequest{Cursor: params.Cursor, Limit: params.Limit})
+	pageRequest := database.PageRequest{Cursor: request.Params.Cursor, Limit: request.Params.Limit}
+	page, err := h.Content.ListArticles(ctx, (*string)(request.Params.Category), pageRequest)
 	if err != nil {
 		return nil, err
 	}

@@ -9,24 +9,18 @@ import (
 )
 
 func (h *handlers) ListFavourites(ctx context.Context, request openapi.ListFavouritesRequestObject) (openapi.ListFavouritesResponseObject, error) {
-	page := database.PageRequest{Cursor: request.Params.Cursor, Limit: request.Params.Limit}
-	listings, err := h.Workshops.ListFavourites(ctx, getActor(ctx), page)
+	pageRequest := database.PageRequest{Cursor: request.Params.Cursor, Limit: request.Params.Limit}
+	page, err := h.Workshops.ListFavourites(ctx, getActor(ctx), pageRequest)
 	if err != nil {
 		return nil, err
 	}
-	return openapi.ListFavourites200JSONResponse(wire.ToWorkshopPage(listings)), nil
+	return openapi.ListFavourites200JSONResponse(wire.ToWorkshopPage(page)), nil
 }
 
 func (h *handlers) AddFavourite(ctx context.Context, request openapi.AddFavouriteRequestObject) (openapi.AddFavouriteResponseObject, error) {
-	if err := h.Workshops.AddFavourite(ctx, getActor(ctx), request.WorkshopID); err != nil {
-		return nil, err
-	}
-	return openapi.AddFavourite204Response{}, nil
+	return openapi.AddFavourite204Response{}, h.Workshops.AddFavourite(ctx, getActor(ctx), request.WorkshopID)
 }
 
 func (h *handlers) RemoveFavourite(ctx context.Context, request openapi.RemoveFavouriteRequestObject) (openapi.RemoveFavouriteResponseObject, error) {
-	if err := h.Workshops.RemoveFavourite(ctx, getActor(ctx), request.WorkshopID); err != nil {
-		return nil, err
-	}
-	return openapi.RemoveFavourite204Response{}, nil
+	return openapi.RemoveFavourite204Response{}, h.Workshops.RemoveFavourite(ctx, getActor(ctx), request.WorkshopID)
 }

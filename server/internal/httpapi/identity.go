@@ -42,8 +42,5 @@ func (h *handlers) GetIdentityResult(ctx context.Context, request openapi.GetIde
 
 func (h *handlers) ConfirmIdentityImport(ctx context.Context, request openapi.ConfirmIdentityImportRequestObject) (openapi.ConfirmIdentityImportResponseObject, error) {
 	selection := identity.Selection{Plates: request.Body.Plates, IncludeLicence: request.Body.IncludeLicence}
-	if err := h.Identity.ConfirmImport(ctx, getActor(ctx), request.Body.Code, selection); err != nil {
-		return nil, err
-	}
-	return openapi.ConfirmIdentityImport204Response{}, nil
+	return openapi.ConfirmIdentityImport204Response{}, h.Identity.ConfirmImport(ctx, getActor(ctx), request.Body.Code, selection)
 }

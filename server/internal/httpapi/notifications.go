@@ -9,7 +9,8 @@ import (
 )
 
 func (h *handlers) ListNotifications(ctx context.Context, request openapi.ListNotificationsRequestObject) (openapi.ListNotificationsResponseObject, error) {
-	inbox, err := h.Notifications.ListNotifications(ctx, getActor(ctx), database.PageRequest(request.Params))
+	pageRequest := database.PageRequest{Cursor: request.Params.Cursor, Limit: request.Params.Limit}
+	inbox, err := h.Notifications.ListNotifications(ctx, getActor(ctx), pageRequest)
 	if err != nil {
 		return nil, err
 	}
@@ -22,8 +23,5 @@ func (h *handlers) ListNotifications(ctx context.Context, request openapi.ListNo
 
 func (h *handlers) MarkNotificationsRead(ctx context.Context, request openapi.MarkNotificationsReadRequestObject) (openapi.MarkNotificationsReadResponseObject, error) {
 	body := wire.GetOrDefault(request.Body, openapi.NotificationReadInput{})
-	if err := h.Notifications.MarkRead(ctx, getActor(ctx), body.Ids); err != nil {
-		return nil, err
-	}
-	return openapi.MarkNotificationsRead204Response{}, nil
+	return openapi.MarkNotificationsRead204Response{}, h.Notifications.MarkRead(ctx, getActor(ctx), body.Ids)
 }

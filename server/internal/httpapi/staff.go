@@ -16,10 +16,7 @@ func (h *handlers) ListStaff(ctx context.Context, _ openapi.ListStaffRequestObje
 }
 
 func (h *handlers) RemoveStaffMember(ctx context.Context, request openapi.RemoveStaffMemberRequestObject) (openapi.RemoveStaffMemberResponseObject, error) {
-	if err := h.Workshops.RemoveStaffMember(ctx, getActor(ctx), request.ID); err != nil {
-		return nil, err
-	}
-	return openapi.RemoveStaffMember204Response{}, nil
+	return openapi.RemoveStaffMember204Response{}, h.Workshops.RemoveStaffMember(ctx, getActor(ctx), request.ID)
 }
 
 func (h *handlers) CreateInvitation(ctx context.Context, _ openapi.CreateInvitationRequestObject) (openapi.CreateInvitationResponseObject, error) {

@@ -33,21 +33,21 @@ func (h *handlers) GetWorkshop(ctx context.Context, request openapi.GetWorkshopR
 }
 
 func (h *handlers) ListWorkshops(ctx context.Context, request openapi.ListWorkshopsRequestObject) (openapi.ListWorkshopsResponseObject, error) {
-	page := database.PageRequest{Cursor: request.Params.Cursor, Limit: request.Params.Limit}
-	listings, err := h.Workshops.ListDirectory(ctx, getActor(ctx), wire.FromDirectoryParameters(request.Params), page)
+	pageRequest := database.PageRequest{Cursor: request.Params.Cursor, Limit: request.Params.Limit}
+	page, err := h.Workshops.ListDirectory(ctx, getActor(ctx), wire.FromDirectoryParameters(request.Params), pageRequest)
 	if err != nil {
 		return nil, err
 	}
-	return openapi.ListWorkshops200JSONResponse(wire.ToWorkshopPage(listings)), nil
+	return openapi.ListWorkshops200JSONResponse(wire.ToWorkshopPage(page)), nil
 }
 
 func (h *handlers) ListReviews(ctx context.Context, request openapi.ListReviewsRequestObject) (openapi.ListReviewsResponseObject, error) {
-	page := database.PageRequest{Cursor: request.Params.Cursor, Limit: request.Params.Limit}
-	reviews, err := h.Workshops.ListReviews(ctx, getActor(ctx), request.ID, page)
+	pageRequest := database.PageRequest{Cursor: request.Params.Cursor, Limit: request.Params.Limit}
+	page, err := h.Workshops.ListReviews(ctx, getActor(ctx), request.ID, pageRequest)
 	if err != nil {
 		return nil, err
 	}
-	return openapi.ListReviews200JSONResponse{Items: wire.ToList(reviews.Items, wire.ToReview), NextCursor: reviews.NextCursor}, nil
+	return openapi.ListReviews200JSONResponse{Items: wire.ToList(page.Items, wire.ToReview), NextCursor: page.NextCursor}, nil
 }
 
 func (h *handlers) ReplyToReview(ctx context.Context, request openapi.ReplyToReviewRequestObject) (openapi.ReplyToReviewResponseObject, error) {

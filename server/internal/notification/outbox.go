@@ -94,17 +94,17 @@ type outbox struct {
 }
 
 // claimDeliveries claims up to limit due rows, oldest first. No other instance can claim the same rows.
-func (box outbox) claimDeliveries(ctx context.Context, limit int) ([]delivery, error) {
+func (store outbox) claimDeliveries(ctx context.Context, limit int) ([]delivery, error) {
 	ctx, cancel := context.WithTimeout(ctx, statementTimeout)
 	defer cancel()
 	var deliveries []delivery
-	if err := box.db.WithContext(ctx).Raw(claimStatement, box.queue, box.clock.Now(), limit).Scan(&deliveries).Error; err != nil {
+	if err := store.db.WithContext(ctx).Raw(claimStatement, store.queue, store.clock.Now(), limit).Scan(&deliveries).Error; err != nil {
 		return nil, fmt.Errorf("claim up to %d push deliveries: %w", limit, err)
 	}
 	return deliveries, nil
 }
 
-func (box outbox) recordResults(ctx context.Context, results []deliveryResult) error {
+func (store outbox) recordResults(ctx context.Context, results []deliveryResult) error {
 	ctx, cancel := context.WithTimeout(ctx, statementTimeout)
 	defer cancel()
 	var ids pq.Int64Array
@@ -113,8 +113,8 @@ func (box outbox) recordResults(ctx context.Context, results []deliveryResult) e
 		ids = append(ids, result.deliveryID)
 		statuses = append(statuses, string(result.status))
 	}
-	err := box.db.WithContext(ctx).Exec(recordStatement, map[string]any{
-		"ids": ids, "statuses": statuses, "now": box.clock.Now(), "firstRetrySeconds": firstRetryDelay.Seconds(),
+	err := store.db.WithContext(ctx).Exec(recordStatement, map[string]any{
+		"ids": ids, "statuses": statuses, "now": store.clock.Now(), "firstRetrySeconds": firstRetryDelay.Seconds(),
 	}).Error
 	if err != nil {
 		return fmt.Errorf("record results of %d push deliveries: %w", len(results), err)
@@ -123,10 +123,10 @@ func (box outbox) recordResults(ctx context.Context, results []deliveryResult) e
 }
 
 // deleteToken keeps a token that the device has registered since the claim.
-func (box outbox) deleteToken(ctx context.Context, row delivery) error {
+func (store outbox) deleteToken(ctx context.Context, row delivery) error {
 	ctx, cancel := context.WithTimeout(ctx, statementTimeout)
 	defer cancel()
-	err := box.db.WithContext(ctx).Model(&model.Session{}).
+	err := store.db.WithContext(ctx).Model(&model.Session{}).
 		Where("id = ? AND push_token = ?", row.SessionID, row.PushToken).Update("push_token", nil).Error
 	if err != nil {
 		return fmt.Errorf("delete push token of session %s: %w", row.SessionID, err)

@@ -48,7 +48,7 @@ func (hub *Hub) loadPayload(ctx context.Context, change event.Event) (any, error
 		lastRead, err := hub.Chat.GetAnnouncedMessage(ctx, change.ID)
 		return wire.ToMessageReadEvent(lastRead), err
 	case event.NotificationNew:
-		notification, err := hub.Notifications.GetNotification(ctx, change.ID)
+		notification, err := hub.Notifications.GetAnnouncedNotification(ctx, change.ID)
 		return wire.ToNotification(notification), err
 	default:
 		return map[string]any{"id": change.ID}, nil

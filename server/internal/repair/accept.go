@@ -56,7 +56,7 @@ func requireAcceptable(request model.Request, quote model.Quote, workshop model.
 	switch {
 	case quote.Status != model.QuotePending:
 		return apperror.Conflict("quote_withdrawn", "The workshop has withdrawn this quote.")
-	case isExpired(quote, now):
+	case isQuoteExpired(quote, now):
 		return apperror.Conflict("quote_expired", "This quote has expired. Ask the workshop for a new one.")
 	case !workshop.Approved:
 		return apperror.Conflict("workshop_unapproved", "This workshop is not taking jobs right now. Choose another quote.")

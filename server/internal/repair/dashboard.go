@@ -41,7 +41,7 @@ func (service *Service) GetDashboard(ctx context.Context, actor model.Actor) (Da
 	ownQuotes := db.Table("quotes").Joins(`JOIN requests AS "Request" ON "Request".id = quotes.request_id`).
 		Where("quotes.workshop_id = ?", actor.WorkshopID)
 
-	awaitingRequests := whereAwaitingQuote(actor, now)(db.Table("requests")).
+	awaitingRequests := whereAwaitingQuote(db.Table("requests"), actor, now).
 		Select("id").Order("created_at DESC, id DESC").Limit(maxCountedRequests)
 	var dashboard Dashboard
 	err := errors.Join(

@@ -23,12 +23,12 @@ func buildJobNotification(job JobView, recipient model.Role, kind model.Notifica
 	return row
 }
 
-// getParties returns the name under which actor appears to the other party, and that party's role.
-func getParties(job JobView, actor model.Actor) (string, model.Role) {
-	if actor.Role == model.RoleMotorist {
-		return job.Motorist.DisplayName, model.RoleWorkshop
+// getPartyName returns the name under which the party with role appears to the other.
+func getPartyName(job JobView, role model.Role) string {
+	if role == model.RoleMotorist {
+		return job.Motorist.DisplayName
 	}
-	return job.Workshop.Name, model.RoleMotorist
+	return job.Workshop.Name
 }
 
 func buildQuoteAcceptedNotification(job JobView) model.Notification {
@@ -53,7 +53,7 @@ func buildJobReadyNotification(job JobView) model.Notification {
 }
 
 func buildJobCancelledNotification(job JobView, actor model.Actor, reason *string) model.Notification {
-	actorName, recipient := getParties(job, actor)
+	actorName, recipient := getPartyName(job, actor.Role), actor.Role.Opposite()
 	body := fmt.Sprintf("%s cancelled the job for %s.", actorName, getPlate(job.Request))
 	if reason != nil {
 		body += " Reason: " + truncateText(*reason, maxExcerptLength)
@@ -74,7 +74,7 @@ func buildAccountClosedNotification(job JobView, actor model.Actor) model.Notifi
 }
 
 func buildDropOffChangedNotification(job JobView, actor model.Actor, dropOffAt *time.Time) model.Notification {
-	actorName, recipient := getParties(job, actor)
+	actorName, recipient := getPartyName(job, actor.Role), actor.Role.Opposite()
 	body := fmt.Sprintf("%s would like to arrange the drop-off of %s in chat.", actorName, getPlate(job.Request))
 	if dropOffAt != nil {
 		body = fmt.Sprintf("%s set the drop-off of %s for %s.", actorName, getPlate(job.Request), formatDateTime(*dropOffAt))

@@ -89,7 +89,7 @@ func (service *Service) WithdrawQuote(ctx context.Context, actor model.Actor, id
 func supersedeQuotes(tx *gorm.DB, ownQuotes []model.Quote, now time.Time) error {
 	index := slices.IndexFunc(ownQuotes, func(quote model.Quote) bool { return quote.Status == model.QuotePending })
 	switch {
-	case index >= 0 && !isExpired(ownQuotes[index], now):
+	case index >= 0 && !isQuoteExpired(ownQuotes[index], now):
 		return apperror.Conflict("quote_exists", "You have already quoted for this request. Withdraw that quote to send a new one.")
 	case len(ownQuotes) >= maxQuotesPerWorkshopAndRequest:
 		return apperror.Conflict("quote_limit", fmt.Sprintf("You can quote up to %d times for one request.", maxQuotesPerWorkshopAndRequest))

@@ -46,12 +46,12 @@ func (service *Service) ListWorkshopQuotes(
 	page, err := database.FindNewestFirst(query, pageRequest, "quotes.created_at", "quotes.id",
 		func(view QuoteView) database.TimeKey { return database.TimeKey{Time: view.CreatedAt, ID: view.ID} })
 	for index := range page.Items {
-		page.Items[index].complete(actor, now)
+		page.Items[index].prepareForViewer(actor, now)
 	}
 	return page, err
 }
 
-// whereQuoteStatus filters a query that joins "Request" by the status that QuoteView.complete reports.
+// whereQuoteStatus filters a query that joins "Request" by the status that QuoteView.prepareForViewer reports.
 func whereQuoteStatus(query *gorm.DB, status model.QuoteStatus, now time.Time) *gorm.DB {
 	switch status {
 	case "":
@@ -72,19 +72,19 @@ func selectOwnQuoteViews(db *gorm.DB, actor model.Actor) *gorm.DB {
 func (service *Service) getOwnQuote(ctx context.Context, actor model.Actor, id uuid.UUID) (QuoteView, error) {
 	query := selectOwnQuoteViews(service.db.WithContext(ctx), actor).Where("quotes.id = ?", id)
 	view, err := database.TakeRow[QuoteView](query, "quote")
-	view.complete(actor, service.clock.Now())
+	view.prepareForViewer(actor, service.clock.Now())
 	return view, err
 }
 
-// complete applies the expiry of the request and of the quote, and redacts the request.
-func (view *QuoteView) complete(actor model.Actor, now time.Time) {
+// prepareForViewer applies the expiry of the request and of the quote, and redacts the request.
+func (view *QuoteView) prepareForViewer(actor model.Actor, now time.Time) {
 	if view.Status == model.QuotePending && view.Request.StatusAt(now) == model.RequestExpired {
 		view.Status = model.QuoteDeclined
 	}
-	view.IsExpired = isExpired(view.Quote, now)
+	view.IsExpired = isQuoteExpired(view.Quote, now)
 	redactRequest(&view.Request, actor, view.Status == model.QuoteAccepted, now)
 }
 
-func isExpired(quote model.Quote, now time.Time) bool {
+func isQuoteExpired(quote model.Quote, now time.Time) bool {
 	return quote.Status == model.QuotePending && quote.ValidUntil.Before(calendar.ToDate(now))
 }

@@ -53,7 +53,7 @@ func (service *Service) ListRequestQuotes(ctx context.Context, actor model.Actor
 		return nil, nil
 	}
 	for index := range views {
-		views[index].complete(actor, now)
+		views[index].prepareForViewer(actor, now)
 	}
 	return views, nil
 }

@@ -57,7 +57,7 @@ func (service *Service) GetRequest(ctx context.Context, actor model.Actor, id uu
 		return RequestView{}, err
 	}
 	views := []RequestView{view}
-	err = completeRequestViews(db, actor, now, views)
+	err = prepareRequestViews(db, actor, now, views)
 	return views[0], err
 }
 
@@ -68,20 +68,21 @@ func (service *Service) ListRequests(
 	if err := actor.RequireMotorist(); err != nil {
 		return database.Page[RequestView]{}, err
 	}
-	now := service.clock.Now()
-	return service.findRequestPage(ctx, actor, now, pageRequest, func(query *gorm.DB) *gorm.DB {
-		query = query.Where("requests.motorist_id = ?", actor.UserID)
-		switch group {
-		case RequestGroupOpen:
-			return query.Where(openRequestCondition, now)
-		case RequestGroupActive:
-			return query.Where(activeJobCondition)
-		case RequestGroupClosed:
-			return query.Where("NOT "+openRequestCondition, now).Where("(" + activeJobCondition + ") IS NOT TRUE")
-		default:
-			return query
-		}
-	})
+	db, now := service.db.WithContext(ctx), service.clock.Now()
+	query := selectRequestViews(db, actor, now).Where("requests.motorist_id = ?", actor.UserID)
+	switch group {
+	case RequestGroupOpen:
+		query = query.Where(openRequestCondition, now)
+	case RequestGroupActive:
+		query = query.Where(activeJobCondition)
+	case RequestGroupClosed:
+		query = query.Where("NOT "+openRequestCondition, now).Where("(" + activeJobCondition + ") IS NOT TRUE")
+	}
+	page, err := findRequestPage(query, pageRequest)
+	if err != nil {
+		return page, err
+	}
+	return page, prepareRequestViews(db, actor, now, page.Items)
 }
 
 // ListOpenRequests returns the requests that await a quote from the actor's workshop, newest first.
@@ -91,36 +92,31 @@ func (service *Service) ListOpenRequests(
 	if err := actor.RequireWorkshop(); err != nil {
 		return database.Page[RequestView]{}, err
 	}
-	now := service.clock.Now()
-	return service.findRequestPage(ctx, actor, now, pageRequest, whereAwaitingQuote(actor, now))
+	db, now := service.db.WithContext(ctx), service.clock.Now()
+	page, err := findRequestPage(whereAwaitingQuote(selectRequestViews(db, actor, now), actor, now), pageRequest)
+	if err != nil {
+		return page, err
+	}
+	return page, prepareRequestViews(db, actor, now, page.Items)
 }
 
 // whereAwaitingQuote keeps the open requests in the workshop's areas for which it holds no valid
 // pending quote, and whose motorist is not party to a block with it.
-func whereAwaitingQuote(actor model.Actor, now time.Time) func(*gorm.DB) *gorm.DB {
-	return func(query *gorm.DB) *gorm.DB {
-		// The subtraction hides expires_at from the planner. It would treat the column as independent of status,
-		// expect almost no rows, and sort every open request instead of reading one page of requests_open.
-		return query.Where("requests.status = 'open' AND requests.expires_at - CAST(? AS timestamptz) > interval '0'", now).
-			Where("requests.area = ANY(CAST((SELECT array_append(areas, ?) FROM workshops WHERE id = ?) AS text[]))",
-				catalog.AnywhereID, actor.WorkshopID).
-			Where("requests.motorist_id NOT IN (SELECT motorist_id FROM blocks WHERE workshop_id = ?)", actor.WorkshopID).
-			Where(`NOT EXISTS (SELECT FROM quotes WHERE quotes.request_id = requests.id
+func whereAwaitingQuote(query *gorm.DB, actor model.Actor, now time.Time) *gorm.DB {
+	// The subtraction hides expires_at from the planner. It would treat the column as independent of status,
+	// expect almost no rows, and sort every open request instead of reading one page of requests_open.
+	return query.Where("requests.status = 'open' AND requests.expires_at - CAST(? AS timestamptz) > interval '0'", now).
+		Where("requests.area = ANY(CAST((SELECT array_append(areas, ?) FROM workshops WHERE id = ?) AS text[]))",
+			catalog.AnywhereID, actor.WorkshopID).
+		Where("requests.motorist_id NOT IN (SELECT motorist_id FROM blocks WHERE workshop_id = ?)", actor.WorkshopID).
+		Where(`NOT EXISTS (SELECT FROM quotes WHERE quotes.request_id = requests.id
 				AND quotes.workshop_id = ? AND quotes.status = 'pending' AND quotes.valid_until >= ?)`,
-				actor.WorkshopID, calendar.ToDate(now))
-	}
+			actor.WorkshopID, calendar.ToDate(now))
 }
 
-func (service *Service) findRequestPage(
-	ctx context.Context, actor model.Actor, now time.Time, pageRequest database.PageRequest, filter func(*gorm.DB) *gorm.DB,
-) (database.Page[RequestView], error) {
-	db := service.db.WithContext(ctx)
-	page, err := database.FindNewestFirst(filter(selectRequestViews(db, actor, now)), pageRequest, "requests.created_at", "requests.id",
+func findRequestPage(query *gorm.DB, pageRequest database.PageRequest) (database.Page[RequestView], error) {
+	return database.FindNewestFirst(query, pageRequest, "requests.created_at", "requests.id",
 		func(view RequestView) database.TimeKey { return database.TimeKey{Time: view.CreatedAt, ID: view.ID} })
-	if err != nil {
-		return page, err
-	}
-	return page, completeRequestViews(db, actor, now, page.Items)
 }
 
 func selectRequestViews(db *gorm.DB, actor model.Actor, now time.Time) *gorm.DB {
@@ -141,8 +137,8 @@ func selectRequestViews(db *gorm.DB, actor model.Actor, now time.Time) *gorm.DB 
 		) AS offers`, now, calendar.ToDate(now))
 }
 
-// completeRequestViews applies expiry to views and, for a workshop, redacts them and adds its latest quotes.
-func completeRequestViews(db *gorm.DB, actor model.Actor, now time.Time, views []RequestView) error {
+// prepareRequestViews applies expiry to views and, for a workshop, redacts them and adds its latest quotes.
+func prepareRequestViews(db *gorm.DB, actor model.Actor, now time.Time, views []RequestView) error {
 	viewsByID := make(map[uuid.UUID]*RequestView, len(views))
 	requestIDs := make([]uuid.UUID, len(views))
 	for index := range views {
@@ -160,7 +156,7 @@ func completeRequestViews(db *gorm.DB, actor model.Actor, now time.Time, views [
 		return fmt.Errorf("load quotes of workshop %s: %w", actor.WorkshopID, err)
 	}
 	for _, quote := range quotes {
-		quote.complete(actor, now)
+		quote.prepareForViewer(actor, now)
 		viewsByID[quote.RequestID].OwnQuote = &quote
 	}
 	return nil

@@ -19,12 +19,12 @@ type HistoryPage struct {
 }
 
 // ListRecords returns the records of one of the actor's vehicles, latest service date first.
-func (service *Service) ListRecords(ctx context.Context, actor model.Actor, vehicleID uuid.UUID, request database.PageRequest) (HistoryPage, error) {
+func (service *Service) ListRecords(ctx context.Context, actor model.Actor, vehicleID uuid.UUID, pageRequest database.PageRequest) (HistoryPage, error) {
 	if _, err := service.GetVehicle(ctx, actor, vehicleID); err != nil {
 		return HistoryPage{}, err
 	}
 	db := service.db.WithContext(ctx)
-	page, err := database.FindNewestFirst(db.Where("vehicle_id = ?", vehicleID), request, "date", "id", getRecordKey)
+	page, err := database.FindNewestFirst(db.Where("vehicle_id = ?", vehicleID), pageRequest, "date", "id", getRecordKey)
 	if err != nil {
 		return HistoryPage{}, err
 	}

@@ -82,8 +82,8 @@ func fromOpeningHours(hours openapi.OpeningHours) model.OpeningHours {
 }
 
 // FromDirectoryParameters converts the directory's query parameters. The default order is by rating.
-func FromDirectoryParameters(parameters openapi.ListWorkshopsParams) workshop.DirectoryQuery {
-	return workshop.DirectoryQuery{
+func FromDirectoryParameters(parameters openapi.ListWorkshopsParams) workshop.DirectoryFilter {
+	return workshop.DirectoryFilter{
 		Search:       GetOrDefault(parameters.Search, ""),
 		ServiceID:    GetOrDefault(parameters.Service, ""),
 		IsByDistance: GetOrDefault(parameters.Sort, openapi.WorkshopSortRating) == openapi.WorkshopSortDistance,

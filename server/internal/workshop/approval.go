@@ -36,9 +36,9 @@ func (service *Service) AnnounceApprovalChanges(ctx context.Context) error {
 		var events []event.Event
 		var notifications []model.Notification
 		for _, change := range changes {
-			events = append(events, newUpdatedEvent(change.ID))
+			events = append(events, buildUpdatedEvent(change.ID))
 			if change.Approved {
-				notifications = append(notifications, newApprovedNotification(change.ID))
+				notifications = append(notifications, buildApprovedNotification(change.ID))
 			}
 		}
 		if err := notification.Create(tx, notifications...); err != nil {
@@ -48,7 +48,7 @@ func (service *Service) AnnounceApprovalChanges(ctx context.Context) error {
 	})
 }
 
-func newApprovedNotification(workshopID uuid.UUID) model.Notification {
+func buildApprovedNotification(workshopID uuid.UUID) model.Notification {
 	return model.Notification{
 		WorkshopID:  &workshopID,
 		Kind:        KindApproved,

@@ -13,8 +13,8 @@ import (
 	"pitkaki/server/internal/model"
 )
 
-// DirectoryQuery selects and orders approved workshops.
-type DirectoryQuery struct {
+// DirectoryFilter selects and orders approved workshops.
+type DirectoryFilter struct {
 	// Search holds words that the name must all contain, in any case and order.
 	Search string
 	// ServiceID is "" for every service.
@@ -44,12 +44,12 @@ var wildcardEscaper = strings.NewReplacer(`\`, `\\`, "%", `\%`, "_", `\_`)
 
 // ListDirectory returns a page of approved workshops.
 func (service *Service) ListDirectory(
-	ctx context.Context, actor model.Actor, filter DirectoryQuery, page database.PageRequest,
+	ctx context.Context, actor model.Actor, filter DirectoryFilter, pageRequest database.PageRequest,
 ) (database.Page[Listing], error) {
 	if err := actor.RequireRegistered(); err != nil {
 		return database.Page[Listing]{}, err
 	}
-	if err := filter.validate(); err != nil {
+	if err := validateDirectoryFilter(filter); err != nil {
 		return database.Page[Listing]{}, err
 	}
 	query := service.db.WithContext(ctx).Table("workshops").Where("approved")
@@ -60,12 +60,12 @@ func (service *Service) ListDirectory(
 		query = query.Where("? = ANY (services)", filter.ServiceID)
 	}
 	if filter.IsByDistance {
-		return findNearestFirst(query, actor, *filter.Lat, *filter.Lng, page)
+		return findNearestFirst(query, actor, *filter.Lat, *filter.Lng, pageRequest)
 	}
-	return findBestRatedFirst(query, actor, page)
+	return findBestRatedFirst(query, actor, pageRequest)
 }
 
-func (filter DirectoryQuery) validate() error {
+func validateDirectoryFilter(filter DirectoryFilter) error {
 	if filter.ServiceID != "" && catalog.GetServiceName(filter.ServiceID) == "" {
 		return apperror.InvalidField("service", "Choose a service from the list.")
 	}
@@ -76,16 +76,16 @@ func (filter DirectoryQuery) validate() error {
 }
 
 // findBestRatedFirst counts an unrated workshop as 0, which sorts it last.
-func findBestRatedFirst(query *gorm.DB, actor model.Actor, page database.PageRequest) (database.Page[Listing], error) {
-	if page.Cursor != nil {
-		key, err := database.DecodeCursor[ratingKey](*page.Cursor)
+func findBestRatedFirst(query *gorm.DB, actor model.Actor, pageRequest database.PageRequest) (database.Page[Listing], error) {
+	if pageRequest.Cursor != nil {
+		key, err := database.DecodeCursor[ratingKey](*pageRequest.Cursor)
 		if err != nil {
 			return database.Page[Listing]{}, err
 		}
 		query = query.Where("(coalesce(rating_avg, 0), rating_count, id) < (?, ?, ?)", key.Average, key.Count, key.ID)
 	}
 	query = query.Select(listingColumns, actor.UserID).Order("coalesce(rating_avg, 0) DESC, rating_count DESC, id DESC")
-	return database.FindPage(query, page, func(row Listing) ratingKey {
+	return database.FindPage(query, pageRequest, func(row Listing) ratingKey {
 		key := ratingKey{Count: int32(row.RatingCount), ID: row.ID}
 		if row.RatingAvg != nil {
 			key.Average = *row.RatingAvg
@@ -94,9 +94,9 @@ func findBestRatedFirst(query *gorm.DB, actor model.Actor, page database.PageReq
 	})
 }
 
-func findNearestFirst(query *gorm.DB, actor model.Actor, lat, lng float64, page database.PageRequest) (database.Page[Listing], error) {
-	if page.Cursor != nil {
-		key, err := database.DecodeCursor[distanceKey](*page.Cursor)
+func findNearestFirst(query *gorm.DB, actor model.Actor, lat, lng float64, pageRequest database.PageRequest) (database.Page[Listing], error) {
+	if pageRequest.Cursor != nil {
+		key, err := database.DecodeCursor[distanceKey](*pageRequest.Cursor)
 		if err != nil {
 			return database.Page[Listing]{}, err
 		}
@@ -105,9 +105,9 @@ func findNearestFirst(query *gorm.DB, actor model.Actor, lat, lng float64, page 
 	// The index cannot break ties by id, so the inner query takes a page with its ties and the outer one orders them.
 	nearestRows := query.Select("*, "+distanceSQL+" AS distance", lng, lat).Order("distance")
 	pageQuery := query.Session(&gorm.Session{NewDB: true}).
-		Table("(? FETCH FIRST (?) ROWS WITH TIES) AS workshops", nearestRows, page.Size()+1).
+		Table("(? FETCH FIRST (?) ROWS WITH TIES) AS workshops", nearestRows, pageRequest.Size()+1).
 		Select(listingColumns, actor.UserID).Order("distance, id")
-	return database.FindPage(pageQuery, page, func(row Listing) distanceKey {
+	return database.FindPage(pageQuery, pageRequest, func(row Listing) distanceKey {
 		return distanceKey{Distance: row.Distance, ID: row.ID}
 	})
 }

@@ -13,7 +13,7 @@ import (
 )
 
 // ListFavourites returns a page of the actor's approved favourites, most recently saved first.
-func (service *Service) ListFavourites(ctx context.Context, actor model.Actor, page database.PageRequest) (database.Page[Listing], error) {
+func (service *Service) ListFavourites(ctx context.Context, actor model.Actor, pageRequest database.PageRequest) (database.Page[Listing], error) {
 	if err := actor.RequireMotorist(); err != nil {
 		return database.Page[Listing]{}, err
 	}
@@ -21,7 +21,7 @@ func (service *Service) ListFavourites(ctx context.Context, actor model.Actor, p
 		Select("workshops.*, true AS is_favourite, favourites.created_at AS favourited_at").
 		Joins("JOIN workshops ON workshops.id = favourites.workshop_id").
 		Where("favourites.user_id = ? AND workshops.approved", actor.UserID)
-	return database.FindNewestFirst(query, page, "favourites.created_at", "workshops.id", func(row Listing) database.TimeKey {
+	return database.FindNewestFirst(query, pageRequest, "favourites.created_at", "workshops.id", func(row Listing) database.TimeKey {
 		return database.TimeKey{Time: row.FavouritedAt, ID: row.ID}
 	})
 }

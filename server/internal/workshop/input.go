@@ -25,31 +25,31 @@ type Input struct {
 // buildWorkshop returns input in canonical form, or a message for each invalid field.
 func buildWorkshop(input Input) (model.Workshop, error) {
 	workshop := model.Workshop{Name: input.Name, Address: input.Address, Lat: input.Lat, Lng: input.Lng}
-	messages := map[string]string{}
+	fields := map[string]string{}
 
 	var ok bool
 	if workshop.Services, ok = selectCatalogIDs(catalog.ListServiceIDs(), input.Services); !ok {
-		messages["services"] = "Choose services from the list."
+		fields["services"] = "Choose services from the list."
 	}
 	if input.Areas == nil {
 		workshop.Areas = catalog.ListAreaIDs()
 	} else if workshop.Areas, ok = selectCatalogIDs(catalog.ListAreaIDs(), input.Areas); !ok {
-		messages["areas"] = "Choose areas from the list."
+		fields["areas"] = "Choose areas from the list."
 	}
 	if input.Phone != nil {
 		number, ok := phone.ParseNumber(*input.Phone)
 		if !ok {
-			messages["phone"] = "Enter an 8-digit Singapore number, such as 6123 4567."
+			fields["phone"] = "Enter an 8-digit Singapore number, such as 6123 4567."
 		}
 		workshop.Phone = &number
 	}
 	workshop.OpeningHours = sortOpeningHours(input.OpeningHours)
 	if message := findOpeningHoursError(workshop.OpeningHours); message != "" {
-		messages["openingHours"] = message
+		fields["openingHours"] = message
 	}
 
-	if len(messages) > 0 {
-		return model.Workshop{}, apperror.InvalidFields(messages)
+	if len(fields) > 0 {
+		return model.Workshop{}, apperror.InvalidFields(fields)
 	}
 	return workshop, nil
 }

@@ -77,7 +77,7 @@ func (service *Service) JoinWorkshop(ctx context.Context, actor model.Actor, cod
 		if err := setMembership(tx, actor.UserID, membership{WorkshopID: &actor.WorkshopID, JoinedAt: &now}); err != nil {
 			return err
 		}
-		return event.Publish(tx, newUpdatedEvent(actor.WorkshopID))
+		return event.Publish(tx, buildUpdatedEvent(actor.WorkshopID))
 	})
 	if err != nil {
 		return Profile{}, err

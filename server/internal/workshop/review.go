@@ -37,7 +37,7 @@ const reviewColumns = `ratings.id, ratings.stars, ratings.comment, ratings.creat
 
 // ListReviews returns a page of a workshop's reviews, newest first.
 func (service *Service) ListReviews(
-	ctx context.Context, actor model.Actor, workshopID uuid.UUID, page database.PageRequest,
+	ctx context.Context, actor model.Actor, workshopID uuid.UUID, pageRequest database.PageRequest,
 ) (database.Page[Review], error) {
 	if err := actor.RequireRegistered(); err != nil {
 		return database.Page[Review]{}, err
@@ -46,8 +46,8 @@ func (service *Service) ListReviews(
 	if _, err := takeVisibleListing(db, actor, workshopID); err != nil {
 		return database.Page[Review]{}, err
 	}
-	query := queryReviews(db, workshopID).Select(reviewColumns)
-	return database.FindNewestFirst(query, page, "ratings.created_at", "ratings.id", func(row Review) database.TimeKey {
+	query := joinReviews(db, workshopID).Select(reviewColumns)
+	return database.FindNewestFirst(query, pageRequest, "ratings.created_at", "ratings.id", func(row Review) database.TimeKey {
 		return database.TimeKey{Time: row.CreatedAt, ID: row.ID}
 	})
 }
@@ -66,7 +66,7 @@ func (service *Service) ReplyToReview(ctx context.Context, actor model.Actor, id
 	if err != nil {
 		return Review{}, fmt.Errorf("store reply to rating %s: %w", id, err)
 	}
-	review, err := database.TakeRow[Review](queryReviews(db, actor.WorkshopID).Select(reviewColumns).Where("ratings.id = ?", id), "review")
+	review, err := database.TakeRow[Review](joinReviews(db, actor.WorkshopID).Select(reviewColumns).Where("ratings.id = ?", id), "review")
 	if err != nil {
 		return Review{}, err
 	}
@@ -76,7 +76,7 @@ func (service *Service) ReplyToReview(ctx context.Context, actor model.Actor, id
 	return review, nil
 }
 
-func queryReviews(db *gorm.DB, workshopID uuid.UUID) *gorm.DB {
+func joinReviews(db *gorm.DB, workshopID uuid.UUID) *gorm.DB {
 	return db.Table("ratings").
 		Joins("JOIN jobs ON jobs.id = ratings.job_id").
 		Joins("JOIN requests ON requests.id = jobs.request_id").
@@ -86,7 +86,7 @@ func queryReviews(db *gorm.DB, workshopID uuid.UUID) *gorm.DB {
 
 // checkReplyOmitsPlate stops a workshop from publishing the plate that it learned from the job.
 func checkReplyOmitsPlate(db *gorm.DB, workshopID, reviewID uuid.UUID, reply string) error {
-	query := queryReviews(db, workshopID).Select("requests.vehicle_plate").Where("ratings.id = ?", reviewID)
+	query := joinReviews(db, workshopID).Select("requests.vehicle_plate").Where("ratings.id = ?", reviewID)
 	row, err := database.TakeRow[struct{ VehiclePlate *string }](query, "review")
 	if err != nil {
 		return err

@@ -57,9 +57,9 @@ func updateWorkshop(tx *gorm.DB, id uuid.UUID, workshop model.Workshop) error {
 	if err := event.PublishAccessChange(tx, event.WorkshopRoom(id)); err != nil {
 		return err
 	}
-	return event.Publish(tx, newUpdatedEvent(id))
+	return event.Publish(tx, buildUpdatedEvent(id))
 }
 
-func newUpdatedEvent(workshopID uuid.UUID) event.Event {
+func buildUpdatedEvent(workshopID uuid.UUID) event.Event {
 	return event.Event{Name: event.WorkshopUpdated, ID: workshopID, Rooms: []event.Room{event.WorkshopRoom(workshopID)}}
 }

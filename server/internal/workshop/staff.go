@@ -86,7 +86,7 @@ func endMembership(tx *gorm.DB, workshopID, userID uuid.UUID) error {
 	if err := setMembership(tx, userID, membership{}); err != nil {
 		return err
 	}
-	return event.Publish(tx, newUpdatedEvent(workshopID))
+	return event.Publish(tx, buildUpdatedEvent(workshopID))
 }
 
 // unlistWorkshop keeps the row, which past jobs and ratings reference. The phone may be a personal number.
