@@ -74,7 +74,7 @@ func New(ctx context.Context, settings config.Config, dependencies Dependencies)
 		Logger:          dependencies.Logger,
 		TrustedProxies:  settings.TrustedProxies,
 		WritesPerMinute: settings.WritesPerMinute,
-		Database:        pool,
+		Pool:            pool,
 		Middleware:      append([]gin.HandlerFunc{instanceMetrics.observeRequest}, dependencies.Middleware...),
 		Providers: openapi.Providers{
 			Sms:      dependencies.SMS != nil,

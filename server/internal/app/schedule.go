@@ -10,6 +10,7 @@ import (
 
 	"pitkaki/server/internal/calendar"
 	"pitkaki/server/internal/reminder"
+	"pitkaki/server/internal/repair"
 )
 
 // scheduledTask is safe to run at any time, twice, and on several instances at once.
@@ -29,7 +30,7 @@ func (app *App) listScheduledTasks() []scheduledTask {
 		{"announce approval changes", "@every 10s", app.Workshops.AnnounceApprovalChanges},
 		{"expire requests", "@every 1m", app.Repairs.ExpireRequests},
 		{"notify workshops of new requests", "@every 1m", app.Repairs.NotifyNewRequests},
-		{"send drop-off reminders", "*/10 18-21 * * *", app.Repairs.SendDropOffReminders},
+		{"send drop-off reminders", repair.DropOffReminderSchedule, app.Repairs.SendDropOffReminders},
 		{"send expiry reminders", reminder.Schedule, app.Reminders.SendScheduledReminders},
 	}
 }

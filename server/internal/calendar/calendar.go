@@ -2,22 +2,21 @@
 // A date is a time.Time at midnight UTC, which is how PostgreSQL's date type is read.
 package calendar
 
-import (
-	"time"
-)
+import "time"
 
 // Singapore is a fixed UTC+8.
 var Singapore = time.FixedZone("SGT", 8*60*60)
 
 // Clock tells the current time.
 type Clock interface {
+	// Now has PostgreSQL's precision of a microsecond, so that a time equals its stored copy.
 	Now() time.Time
 }
 
 // SystemClock is the operating system's clock.
 type SystemClock struct{}
 
-// Now returns the current time at PostgreSQL's precision.
+// Now implements Clock.
 func (SystemClock) Now() time.Time { return time.Now().UTC().Truncate(time.Microsecond) }
 
 // ToDate returns the Singapore date of instant.

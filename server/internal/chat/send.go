@@ -3,7 +3,6 @@ package chat
 import (
 	"context"
 	"fmt"
-	"time"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -77,8 +76,7 @@ func (service *Service) buildMessage(actor model.Actor, thread model.Thread, inp
 		Sequence:   thread.LastSequence + 1,
 		Body:       input.Body,
 		PhotoURL:   input.PhotoURL,
-		// PostgreSQL keeps microseconds, and the ack must equal the stored row.
-		SentAt: service.clock.Now().Truncate(time.Microsecond),
+		SentAt:     service.clock.Now(),
 	}
 }
 

@@ -2,6 +2,7 @@
 package httpapi
 
 import (
+	"database/sql"
 	"fmt"
 	"log/slog"
 	"net/http"
@@ -43,7 +44,7 @@ type Options struct {
 	TrustedProxies  []string
 	WritesPerMinute int
 	Providers       openapi.Providers
-	Database        Pinger
+	Pool            *sql.DB
 	// Middleware runs before every route.
 	Middleware []gin.HandlerFunc
 }
@@ -51,7 +52,7 @@ type Options struct {
 type handlers struct {
 	Services
 	providers openapi.Providers
-	database  Pinger
+	pool      *sql.DB
 }
 
 // NewRouter returns a router that serves every operation of the contract.
@@ -70,7 +71,7 @@ func NewRouter(services Services, options Options) (*gin.Engine, error) {
 	router.NoRoute(func(c *gin.Context) { writeError(c, apperror.NotFound("page")) })
 
 	strictHandler := openapi.NewStrictHandlerWithOptions(
-		&handlers{Services: services, providers: options.Providers, database: options.Database},
+		&handlers{Services: services, providers: options.Providers, pool: options.Pool},
 		[]openapi.StrictMiddlewareFunc{copyContext},
 		openapi.StrictGinServerOptions{
 			RequestErrorHandlerFunc:  writeUnreadableError,

@@ -10,11 +10,6 @@ import (
 
 const readinessTimeout = 2 * time.Second
 
-// Pinger checks a database connection.
-type Pinger interface {
-	PingContext(ctx context.Context) error
-}
-
 func (h *handlers) GetHealth(context.Context, openapi.GetHealthRequestObject) (openapi.GetHealthResponseObject, error) {
 	return openapi.GetHealth200Response{}, nil
 }
@@ -22,7 +17,7 @@ func (h *handlers) GetHealth(context.Context, openapi.GetHealthRequestObject) (o
 func (h *handlers) GetReadiness(ctx context.Context, _ openapi.GetReadinessRequestObject) (openapi.GetReadinessResponseObject, error) {
 	ctx, cancel := context.WithTimeout(ctx, readinessTimeout)
 	defer cancel()
-	return openapi.GetReadiness200Response{}, h.database.PingContext(ctx)
+	return openapi.GetReadiness200Response{}, h.pool.PingContext(ctx)
 }
 
 func (h *handlers) GetCatalog(context.Context, openapi.GetCatalogRequestObject) (openapi.GetCatalogResponseObject, error) {

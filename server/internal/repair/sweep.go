@@ -24,6 +24,10 @@ const (
 	maxNewRequestAge = time.Hour
 )
 
+// DropOffReminderSchedule is the cron expression of SendDropOffReminders. It repeats through the evening,
+// so that a drop-off booked then is still announced.
+var DropOffReminderSchedule = fmt.Sprintf("*/10 %d-21 * * *", dropOffReminderHour)
+
 // skipLocked claims rows, so that concurrent sweeps divide them and never wait for a user's transaction.
 var skipLocked = clause.Locking{Strength: "NO KEY UPDATE", Table: clause.Table{Name: clause.CurrentTable}, Options: "SKIP LOCKED"}
 

@@ -14,8 +14,6 @@ import (
 	"pitkaki/server/internal/model"
 )
 
-const minServiceYear = 1900
-
 var editableRecordColumns = []string{"date", "workshop_name", "work_done", "price_cents", "mileage_km"}
 
 // RecordInput holds the fields of a manual record.
@@ -91,9 +89,6 @@ func (service *Service) getManualRecord(ctx context.Context, actor model.Actor, 
 func (service *Service) applyRecordInput(record *model.ServiceRecord, input RecordInput) error {
 	if input.Date.After(calendar.ToDate(service.clock.Now())) {
 		return apperror.InvalidField("date", "Choose today or an earlier date.")
-	}
-	if input.Date.Year() < minServiceYear {
-		return apperror.InvalidField("date", "Check the year of this date.")
 	}
 	record.Date = input.Date
 	record.WorkshopName = input.WorkshopName
