@@ -44,12 +44,16 @@ func (service *Service) sendCode(ctx context.Context, scope codeScope, clientAdd
 		if err := service.recordCodeRequest(tx, scope.contact, clientAddress); err != nil {
 			return err
 		}
-		return tx.Exec(`INSERT INTO sign_in_codes (contact_hash, code_hash, expires_at) VALUES (?, ?, ?)
+		err := tx.Exec(`INSERT INTO sign_in_codes (contact_hash, code_hash, expires_at) VALUES (?, ?, ?)
 			ON CONFLICT (contact_hash) DO UPDATE
 			SET code_hash = excluded.code_hash, expires_at = excluded.expires_at, attempt_count = 0`,
 			service.hashValues(scope.purpose, scope.contact.Value),
 			service.hashValues(scope.purpose, scope.contact.Value, code),
 			service.clock.Now().Add(codeLifetime)).Error
+		if err != nil {
+			return fmt.Errorf("store code: %w", err)
+		}
+		return nil
 	})
 	if err != nil {
 		return err

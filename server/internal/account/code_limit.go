@@ -44,7 +44,10 @@ func (service *Service) recordCodeRequest(tx *gorm.DB, contact Contact, clientAd
 	if err := checkCodeLimits(tx, service.listCodeLimits(request), request.RequestedAt); err != nil {
 		return err
 	}
-	return tx.Create(&request).Error
+	if err := tx.Create(&request).Error; err != nil {
+		return fmt.Errorf("insert code request: %w", err)
+	}
+	return nil
 }
 
 func (service *Service) listCodeLimits(request codeRequest) []codeLimit {

@@ -37,7 +37,10 @@ func (service *Service) UpdateDriverProfile(ctx context.Context, actor model.Act
 			Columns:   []clause.Column{{Name: "user_id"}},
 			DoUpdates: clause.AssignmentColumns([]string{"licence_class", "licence_validity"}),
 		}
-		return tx.Clauses(onConflict, clause.Returning{}).Create(&profile).Error
+		if err := tx.Clauses(onConflict, clause.Returning{}).Create(&profile).Error; err != nil {
+			return fmt.Errorf("store driver profile: %w", err)
+		}
+		return nil
 	})
 	return profile, err
 }
@@ -47,5 +50,8 @@ func (service *Service) DeleteDriverProfile(ctx context.Context, actor model.Act
 	if err := actor.RequireMotorist(); err != nil {
 		return err
 	}
-	return service.db.WithContext(ctx).Where("user_id = ?", actor.UserID).Delete(&model.DriverProfile{}).Error
+	if err := service.db.WithContext(ctx).Where("user_id = ?", actor.UserID).Delete(&model.DriverProfile{}).Error; err != nil {
+		return fmt.Errorf("delete driver profile: %w", err)
+	}
+	return nil
 }

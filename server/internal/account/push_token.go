@@ -18,7 +18,11 @@ func (service *Service) SetPushToken(ctx context.Context, actor model.Actor, tok
 		if err := tx.Model(&model.Session{}).Where("push_token = ?", token).Update("push_token", nil).Error; err != nil {
 			return fmt.Errorf("release push token: %w", err)
 		}
-		return tx.Model(&model.Session{}).Where("id = ?", actor.SessionID).
+		err := tx.Model(&model.Session{}).Where("id = ?", actor.SessionID).
 			Updates(map[string]any{"push_token": token, "push_platform": platform}).Error
+		if err != nil {
+			return fmt.Errorf("store push token of session %s: %w", actor.SessionID, err)
+		}
+		return nil
 	})
 }

@@ -76,7 +76,10 @@ func (service *Service) ConfirmImport(ctx context.Context, actor model.Actor, co
 				return err
 			}
 		}
-		return tx.Exec("UPDATE identity_imports SET details = NULL WHERE session_id = ?", actor.SessionID).Error
+		if err := tx.Exec("UPDATE identity_imports SET details = NULL WHERE session_id = ?", actor.SessionID).Error; err != nil {
+			return fmt.Errorf("erase imported details: %w", err)
+		}
+		return nil
 	})
 }
 

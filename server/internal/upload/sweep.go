@@ -58,7 +58,10 @@ func (service *Service) deleteUnattachedBatch(ctx context.Context) (int, error) 
 				return err
 			}
 		}
-		return tx.Where("id IN ?", ids).Delete(&model.Upload{}).Error
+		if err := tx.Where("id IN ?", ids).Delete(&model.Upload{}).Error; err != nil {
+			return fmt.Errorf("delete %d uploads: %w", len(ids), err)
+		}
+		return nil
 	})
 	return len(ids), err
 }

@@ -46,9 +46,11 @@ func (service *Service) CreateInvitation(ctx context.Context, actor model.Actor)
 		if err := checkRowLimit(tx, "invitations", actor.WorkshopID, maxInvitationCount, limitError); err != nil {
 			return err
 		}
-		return tx.Create(&model.Invitation{
-			CodeHash: hashInvitationCode(issued.Code), WorkshopID: actor.WorkshopID, ExpiresAt: issued.ExpiresAt,
-		}).Error
+		invitation := model.Invitation{CodeHash: hashInvitationCode(issued.Code), WorkshopID: actor.WorkshopID, ExpiresAt: issued.ExpiresAt}
+		if err := tx.Create(&invitation).Error; err != nil {
+			return fmt.Errorf("insert invitation: %w", err)
+		}
+		return nil
 	})
 	return issued, err
 }
