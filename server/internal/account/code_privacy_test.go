@@ -28,7 +28,7 @@ func withFailingSMS(_ *config.Config, dependencies *app.Dependencies) {
 }
 
 func TestKnownAndUnknownContactsGetSameReply(t *testing.T) {
-	server := testserver.Start(t, withoutResendInterval)
+	server := testserver.Start(t, testserver.WithoutResendInterval)
 	server.SignIn(t, emailAddress)
 
 	knownResponse, unknownResponse := postCodeRequest(t, server, emailAddress), postCodeRequest(t, server, "unknown@example.com")

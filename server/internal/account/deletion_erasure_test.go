@@ -30,7 +30,7 @@ func assertDeletionErases(t *testing.T, server *testserver.Server, client *tests
 		require.NotEmpty(t, findValue(t, server, value), "%q before deletion", value)
 	}
 
-	deleteAccount(t, client)
+	client.DeleteAccount(t)
 
 	for _, value := range personalData {
 		assert.Empty(t, findValue(t, server, value), value)
@@ -52,7 +52,7 @@ func TestWorkshopUserDeletionLeavesNoPersonalDataInAnyTableOrFile(t *testing.T) 
 func TestOnlySharedRowsReferenceDeletedMotorist(t *testing.T) {
 	h := createHistory(t)
 
-	deleteAccount(t, h.motorist)
+	h.motorist.DeleteAccount(t)
 
 	expectedTables := []string{"users", "requests", "jobs", "job_moves", "threads"}
 	assert.ElementsMatch(t, expectedTables, listTablesContaining(t, h.server, h.motorist.User.ID.String()))
@@ -61,7 +61,7 @@ func TestOnlySharedRowsReferenceDeletedMotorist(t *testing.T) {
 func TestWorkshopKeepsItsJobsAndRatingAfterMotoristDeletion(t *testing.T) {
 	h := createHistory(t)
 
-	deleteAccount(t, h.motorist)
+	h.motorist.DeleteAccount(t)
 
 	h.assertSharedDataOpens(t, h.workshop, h.workshopData)
 	assert.Equal(t, new(4.0), testserver.Decode[openapi.Workshop](t, h.workshop.Get(t, "/me/workshop")).RatingAvg)
@@ -70,7 +70,7 @@ func TestWorkshopKeepsItsJobsAndRatingAfterMotoristDeletion(t *testing.T) {
 func TestMotoristKeepsJobsAndRecordsAfterWorkshopUserDeletion(t *testing.T) {
 	h := createHistory(t)
 
-	deleteAccount(t, h.workshop)
+	h.workshop.DeleteAccount(t)
 
 	h.assertSharedDataOpens(t, h.motorist, h.motoristData)
 	records := testserver.Decode[openapi.ServiceRecordPage](t, h.motorist.Get(t, fmt.Sprintf("/vehicles/%s/service-records", h.vehicle.ID)))
@@ -80,7 +80,7 @@ func TestMotoristKeepsJobsAndRecordsAfterWorkshopUserDeletion(t *testing.T) {
 func (h *history) assertSharedDataOpens(t *testing.T, client *testserver.Client, personalData []string) {
 	t.Helper()
 	for _, job := range h.jobs {
-		assert.Equal(t, 25000, getJob(t, client, job).AgreedTotalCents)
+		assert.Equal(t, 25000, client.GetJob(t, job.ID).AgreedTotalCents)
 	}
 	for _, path := range []string{"/jobs", "/notifications", "/threads?kind=job", fmt.Sprintf("/threads/%s/messages", h.thread.ID)} {
 		assert.NotEmpty(t, testserver.Decode[struct{ Items []any }](t, client.Get(t, path)).Items, path)

@@ -7,8 +7,6 @@ import (
 
 	"github.com/stretchr/testify/require"
 
-	"pitkaki/server/internal/app"
-	"pitkaki/server/internal/config"
 	"pitkaki/server/internal/testserver"
 )
 
@@ -20,10 +18,6 @@ const (
 	// wrongCode has seven digits, so it never equals a generated code.
 	wrongCode = "0000000"
 )
-
-func withoutResendInterval(settings *config.Config, _ *app.Dependencies) {
-	settings.CodeLimits.ResendInterval = 0
-}
 
 func postCodeRequest(t *testing.T, server *testserver.Server, contact string) testserver.Response {
 	t.Helper()

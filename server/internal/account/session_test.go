@@ -29,7 +29,7 @@ func TestTokenWithWrongSignatureIsSignedOut(t *testing.T) {
 }
 
 func TestSignOutEndsOnlyThatSession(t *testing.T) {
-	server := testserver.Start(t, withoutResendInterval)
+	server := testserver.Start(t, testserver.WithoutResendInterval)
 	firstDevice, secondDevice := server.SignIn(t, emailAddress), server.SignIn(t, emailAddress)
 
 	firstDevice.Post(t, "/auth/sign-out", nil).RequireStatus(t, http.StatusNoContent)
@@ -39,7 +39,7 @@ func TestSignOutEndsOnlyThatSession(t *testing.T) {
 }
 
 func TestSignOutOfOtherDevicesEndsOnlyOwnOtherSessions(t *testing.T) {
-	server := testserver.Start(t, withoutResendInterval)
+	server := testserver.Start(t, testserver.WithoutResendInterval)
 	currentDevice, otherDevice, otherUser := server.SignIn(t, emailAddress), server.SignIn(t, emailAddress), server.CreateMotorist(t)
 
 	currentDevice.Post(t, "/auth/sign-out-others", nil).RequireStatus(t, http.StatusNoContent)
@@ -50,7 +50,7 @@ func TestSignOutOfOtherDevicesEndsOnlyOwnOtherSessions(t *testing.T) {
 }
 
 func TestSignOutOfOtherDevicesClosesTheirSockets(t *testing.T) {
-	server := testserver.Start(t, withoutResendInterval)
+	server := testserver.Start(t, testserver.WithoutResendInterval)
 	otherSocket := server.SignIn(t, emailAddress).ConnectSocket(t)
 
 	server.SignIn(t, emailAddress).Post(t, "/auth/sign-out-others", nil).RequireStatus(t, http.StatusNoContent)

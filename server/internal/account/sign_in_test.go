@@ -25,7 +25,7 @@ func TestEverySpellingOfContactReachesOneAccount(t *testing.T) {
 		emailAddress: {" Mei.Lin@Example.com ", "MEI.LIN@EXAMPLE.COM"},
 	} {
 		t.Run(contact, func(t *testing.T) {
-			server := testserver.Start(t, withoutResendInterval)
+			server := testserver.Start(t, testserver.WithoutResendInterval)
 			expectedID := server.SignIn(t, contact).User.ID
 
 			for _, spelling := range spellings {
@@ -48,7 +48,7 @@ func TestPastedCodeWithSpacesSignsIn(t *testing.T) {
 }
 
 func TestCodeKeepsItsLeadingZero(t *testing.T) {
-	server := testserver.Start(t, withoutResendInterval, func(settings *config.Config, _ *app.Dependencies) {
+	server := testserver.Start(t, testserver.WithoutResendInterval, func(settings *config.Config, _ *app.Dependencies) {
 		settings.CodeLimits.PerContactPerHour, settings.CodeLimits.PerAddressPerHour = 1000, 1000
 	})
 	code := requestCode(t, server, emailAddress)
@@ -91,7 +91,7 @@ func TestCodeWorksOnceUnderConcurrentUse(t *testing.T) {
 }
 
 func TestCodeAllowsFiveAttempts(t *testing.T) {
-	server := testserver.Start(t, withoutResendInterval)
+	server := testserver.Start(t, testserver.WithoutResendInterval)
 	for failureCount, expectedStatus := range map[int]int{4: http.StatusOK, 5: http.StatusUnauthorized} {
 		code := requestCode(t, server, emailAddress)
 		for range failureCount {
@@ -103,7 +103,7 @@ func TestCodeAllowsFiveAttempts(t *testing.T) {
 }
 
 func TestNewCodeReplacesOldCode(t *testing.T) {
-	server := testserver.Start(t, withoutResendInterval)
+	server := testserver.Start(t, testserver.WithoutResendInterval)
 	oldCode := requestCode(t, server, emailAddress)
 
 	newCode := requestCode(t, server, emailAddress)
@@ -122,7 +122,7 @@ func TestCodeOfAnotherContactIsRefused(t *testing.T) {
 }
 
 func TestSuspendedUserCannotSignIn(t *testing.T) {
-	server := testserver.Start(t, withoutResendInterval)
+	server := testserver.Start(t, testserver.WithoutResendInterval)
 	server.ExecSQL(t, "UPDATE users SET suspended_at = now() WHERE id = ?", server.SignIn(t, emailAddress).User.ID)
 
 	response := verifyCode(t, server, emailAddress, requestCode(t, server, emailAddress))

@@ -81,7 +81,7 @@ func TestUnapprovedWorkshopCannotAskAboutARequest(t *testing.T) {
 func TestUnapprovedWorkshopStillChatsAboutItsJob(t *testing.T) {
 	chat := createJobThread(t)
 
-	chat.removeApproval(t)
+	chat.server.RevokeApproval(t, chat.workshop.Client)
 
 	assert.Nil(t, chat.workshop.EmitMessage(t, chat.threadID, "Ready at 5").Error)
 	assert.Nil(t, chat.motorist.EmitMessage(t, chat.threadID, "Thanks").Error)
@@ -91,7 +91,7 @@ func TestUnapprovedWorkshopLosesItsOtherThreads(t *testing.T) {
 	chat := createGeneralThread(t)
 	chat.motorist.SendMessage(t, chat.threadID, "Hello")
 
-	chat.removeApproval(t)
+	chat.server.RevokeApproval(t, chat.workshop.Client)
 
 	assert.Empty(t, chat.workshop.listThreads(t, "").Items)
 	assert.Equal(t, openapi.UnreadCounts{}, chat.workshop.getUnreadCounts(t))
@@ -102,7 +102,7 @@ func TestUnapprovedWorkshopLosesItsOtherThreads(t *testing.T) {
 func TestMotoristCannotStartAThreadWithAnUnapprovedWorkshop(t *testing.T) {
 	chat := createParticipants(t)
 
-	chat.removeApproval(t)
+	chat.server.RevokeApproval(t, chat.workshop.Client)
 
 	chat.motorist.Post(t, "/threads", fields{"workshopId": chat.workshop.WorkshopID()}).RequireStatus(t, http.StatusNotFound)
 }

@@ -1,7 +1,6 @@
 package chat_test
 
 import (
-	"net/http"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -13,7 +12,7 @@ func TestDeletedAccountsMessagesLeaveTheOtherSidesCountAndPreview(t *testing.T) 
 	reply := chat.workshop.SendMessage(t, chat.threadID, "Hi")
 	chat.motorist.SendMessage(t, chat.threadID, "My number is 9123 4567")
 
-	chat.motorist.Delete(t, "/me").RequireStatus(t, http.StatusNoContent)
+	chat.motorist.DeleteAccount(t)
 
 	thread := chat.workshop.GetThread(t, chat.threadID)
 	assert.Equal(t, "Deleted account", thread.OtherPartyName)
@@ -29,7 +28,7 @@ func TestDeletedStaffMembersColleaguesKeepTheirMessages(t *testing.T) {
 	chat.workshop.SendMessage(t, chat.threadID, "From the owner")
 	colleague.SendMessage(t, chat.threadID, "From the colleague")
 
-	colleague.Delete(t, "/me").RequireStatus(t, http.StatusNoContent)
+	colleague.DeleteAccount(t)
 
 	assert.Equal(t, 1, chat.motorist.GetThread(t, chat.threadID).UnreadCount)
 	assert.Equal(t, 3, chat.motorist.SendMessage(t, chat.threadID, "Thanks").Sequence)
@@ -38,7 +37,7 @@ func TestDeletedStaffMembersColleaguesKeepTheirMessages(t *testing.T) {
 func TestMessageToADeletedMotoristIsRefused(t *testing.T) {
 	chat := createGeneralThread(t)
 
-	chat.motorist.Delete(t, "/me").RequireStatus(t, http.StatusNoContent)
+	chat.motorist.DeleteAccount(t)
 
 	requireRefusal(t, chat.workshop.EmitMessage(t, chat.threadID, "Hello?"), "recipient_deleted")
 }
@@ -46,7 +45,7 @@ func TestMessageToADeletedMotoristIsRefused(t *testing.T) {
 func TestMessageToAWorkshopWhoseLastUserLeftIsRefused(t *testing.T) {
 	chat := createGeneralThread(t)
 
-	chat.workshop.Delete(t, "/me").RequireStatus(t, http.StatusNoContent)
+	chat.workshop.DeleteAccount(t)
 
 	requireRefusal(t, chat.motorist.EmitMessage(t, chat.threadID, "Hello?"), "recipient_deleted")
 }

@@ -67,14 +67,7 @@ func createJobThread(t *testing.T) conversation {
 
 func (chat conversation) addColleague(t *testing.T) participant {
 	t.Helper()
-	colleague := chat.server.CreateUser(t, openapi.RoleWorkshop, "Siti Rahman")
-	chat.server.ExecSQL(t, "UPDATE users SET workshop_id = ? WHERE id = ?", chat.workshop.WorkshopID(), colleague.User.ID)
-	return connectParticipant(t, colleague)
-}
-
-func (chat conversation) removeApproval(t *testing.T) {
-	t.Helper()
-	chat.server.ExecSQL(t, "UPDATE workshops SET approved = false WHERE id = ?", chat.workshop.WorkshopID())
+	return connectParticipant(t, chat.server.CreateColleague(t, chat.workshop.Client))
 }
 
 func (user participant) sendMessages(t *testing.T, threadID uuid.UUID, messageCount int) {

@@ -27,8 +27,7 @@ var testPerson = identity.Person{
 }
 
 func startServer(t *testing.T) (*testserver.Server, *testserver.Client) {
-	server := testserver.Start(t, func(settings *config.Config, dependencies *app.Dependencies) {
-		settings.CodeLimits.ResendInterval = 0
+	server := testserver.Start(t, testserver.WithoutResendInterval, func(settings *config.Config, dependencies *app.Dependencies) {
 		settings.Identity.ReturnURLPrefixes = []string{"pitkaki://", "https://app.pitkaki.test"}
 		dependencies.Identity = &fake.IdentityProvider{Person: testPerson}
 	})

@@ -1,7 +1,6 @@
 package moderation_test
 
 import (
-	"fmt"
 	"net/http"
 	"testing"
 
@@ -19,17 +18,12 @@ func createBlock(t *testing.T, blocker *testserver.Client, partyID uuid.UUID) op
 	return testserver.Decode[openapi.Block](t, blocker.Post(t, "/blocks", fields{"partyId": partyID}))
 }
 
-func postQuote(t *testing.T, workshop *testserver.Client, requestID uuid.UUID) testserver.Response {
-	t.Helper()
-	return workshop.Post(t, fmt.Sprintf("/requests/%s/quotes", requestID), fields{"priceCents": 25000, "estHours": 24})
-}
-
 func TestBlockedWorkshopCannotQuote(t *testing.T) {
 	server := testserver.Start(t)
 	motorist, workshop := server.CreateMotorist(t), server.CreateWorkshop(t)
 	createBlock(t, motorist, workshop.WorkshopID())
 
-	response := postQuote(t, workshop, motorist.CreateRequest(t).ID)
+	response := workshop.PostQuote(t, motorist.CreateRequest(t).ID)
 
 	assert.Equal(t, "blocked", response.RequireError(t, http.StatusForbidden).Code)
 }
@@ -42,7 +36,7 @@ func TestBlockHidesOnlyThatMotoristsOpenRequests(t *testing.T) {
 
 	createBlock(t, motorist, workshop.WorkshopID())
 
-	requests := testserver.Decode[openapi.RepairRequestPage](t, workshop.Get(t, "/open-requests")).Items
+	requests := workshop.ListOpenRequests(t)
 	if assert.Len(t, requests, 1) {
 		assert.Equal(t, otherRequest.ID, requests[0].ID)
 	}
@@ -66,7 +60,7 @@ func TestUnblockedWorkshopCanQuoteAgain(t *testing.T) {
 
 	motorist.Delete(t, "/blocks/"+block.ID.String()).RequireStatus(t, http.StatusNoContent)
 
-	postQuote(t, workshop, motorist.CreateRequest(t).ID).RequireStatus(t, http.StatusCreated)
+	workshop.PostQuote(t, motorist.CreateRequest(t).ID).RequireStatus(t, http.StatusCreated)
 }
 
 func TestBlockedSideCannotUndoBlock(t *testing.T) {

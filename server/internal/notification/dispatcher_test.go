@@ -94,12 +94,13 @@ func TestRetryIsSkippedAfterSignOut(t *testing.T) {
 
 func TestRetryIsSkippedAfterLeavingWorkshop(t *testing.T) {
 	server := startWithFailure(t, notification.ErrNotDelivered)
-	staff := createStaff(t, server)
-	staff[1].RegisterPushToken(t)
-	createNotifications(t, server, buildWorkshopNotification(staff[0].WorkshopID(), "accepted"))
+	owner := server.CreateWorkshop(t)
+	colleague := server.CreateColleague(t, owner)
+	colleague.RegisterPushToken(t)
+	createNotifications(t, server, buildWorkshopNotification(owner.WorkshopID(), "accepted"))
 	waitForScheduledRetry(t, server, 1)
 
-	server.ExecSQL(t, "UPDATE users SET workshop_id = NULL WHERE id = ?", staff[1].User.ID)
+	owner.Delete(t, "/me/workshop/staff/"+colleague.User.ID.String()).RequireStatus(t, http.StatusNoContent)
 	server.Clock.Advance(time.Minute)
 
 	assert.Empty(t, server.WaitForPushes(t))

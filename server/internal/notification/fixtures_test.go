@@ -59,14 +59,6 @@ func createNotifications(t *testing.T, server *testserver.Server, rows ...model.
 	return rows
 }
 
-// createStaff returns the owner of a new workshop and one other member.
-func createStaff(t *testing.T, server *testserver.Server) []*testserver.Client {
-	t.Helper()
-	owner, member := server.CreateWorkshop(t), server.CreateUser(t, openapi.RoleWorkshop, "Siti Aminah")
-	server.ExecSQL(t, "UPDATE users SET workshop_id = ? WHERE id = ?", owner.WorkshopID(), member.User.ID)
-	return []*testserver.Client{owner, member}
-}
-
 func getInbox(t *testing.T, user *testserver.Client) openapi.NotificationPage {
 	t.Helper()
 	return testserver.Decode[openapi.NotificationPage](t, user.Get(t, "/notifications"))

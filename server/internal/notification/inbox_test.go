@@ -39,12 +39,13 @@ func TestInboxOmitsOtherRecipientsNotifications(t *testing.T) {
 
 func TestStaffInboxHoldsOwnAndWorkshopNotifications(t *testing.T) {
 	server := testserver.Start(t)
-	staff := createStaff(t, server)
+	owner := server.CreateWorkshop(t)
+	colleague := server.CreateColleague(t, owner)
 
-	createNotifications(t, server, buildWorkshopNotification(staff[0].WorkshopID(), "accepted"), buildNotification(staff[1], "Personal"))
+	createNotifications(t, server, buildWorkshopNotification(owner.WorkshopID(), "accepted"), buildNotification(colleague, "Personal"))
 
-	assert.Equal(t, []string{"For all staff"}, listTitles(getInbox(t, staff[0])))
-	assert.Equal(t, []string{"Personal", "For all staff"}, listTitles(getInbox(t, staff[1])))
+	assert.Equal(t, []string{"For all staff"}, listTitles(getInbox(t, owner)))
+	assert.Equal(t, []string{"Personal", "For all staff"}, listTitles(getInbox(t, colleague)))
 }
 
 func TestThreadHasOneRowInEachInbox(t *testing.T) {

@@ -16,7 +16,7 @@ func TestAcceptQuoteBooksJobAndDeclinesOtherQuotes(t *testing.T) {
 
 	job := f.motorist.AcceptQuote(t, chosenQuote.ID)
 
-	request := getRequest(t, f.motorist, chosenQuote.RequestID)
+	request := f.motorist.GetRequest(t, chosenQuote.RequestID)
 	assert.Equal(t, openapi.RequestStatusAccepted, request.Status)
 	assert.Equal(t, &openapi.JobReference{ID: job.ID, Status: booked, WorkshopName: "Sin Ming Auto", AgreedTotalCents: 25000}, request.Job)
 	assert.Equal(t, openapi.QuoteStatusAccepted, listQuotes(t, f.workshop, request.ID)[0].Status)
@@ -43,7 +43,7 @@ func TestExpiredQuoteCannotBeAccepted(t *testing.T) {
 func TestQuoteOfWorkshopThatLostApprovalCannotBeAccepted(t *testing.T) {
 	f := startFixture(t)
 	quote := f.createQuote(t)
-	f.revokeApproval(t)
+	f.RevokeApproval(t, f.workshop)
 
 	assertConflict(t, f.motorist.Post(t, formatQuotePath(quote.ID)+"/accept", nil), "workshop_unapproved")
 	assert.Empty(t, listQuotes(t, f.motorist, quote.RequestID))
@@ -52,7 +52,7 @@ func TestQuoteOfWorkshopThatLostApprovalCannotBeAccepted(t *testing.T) {
 func TestWorkshopThatLostApprovalCanFinishItsJob(t *testing.T) {
 	f := startFixture(t)
 	job := f.createJob(t)
-	f.revokeApproval(t)
+	f.RevokeApproval(t, f.workshop)
 
 	assert.Equal(t, collected, f.workshop.MoveJob(t, job.ID, inProgress, ready, collected).Status)
 }

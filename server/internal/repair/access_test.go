@@ -28,9 +28,8 @@ func buildPublicRequest(request openapi.RepairRequest) openapi.RepairRequest {
 
 func assertOpenRequestView(t *testing.T, workshop *testserver.Client, expectedRequest openapi.RepairRequest) {
 	t.Helper()
-	assert.Equal(t, expectedRequest, getRequest(t, workshop, expectedRequest.ID))
-	page := testserver.Decode[openapi.RepairRequestPage](t, workshop.Get(t, "/open-requests"))
-	assert.Equal(t, []openapi.RepairRequest{expectedRequest}, page.Items)
+	assert.Equal(t, expectedRequest, workshop.GetRequest(t, expectedRequest.ID))
+	assert.Equal(t, []openapi.RepairRequest{expectedRequest}, workshop.ListOpenRequests(t))
 }
 
 func TestUnapprovedWorkshopSeesOnlyProblemAndVehicleType(t *testing.T) {
@@ -54,12 +53,12 @@ func TestApprovedWorkshopAlsoSeesPhotosMileageAndQuoteCount(t *testing.T) {
 func TestWorkshopSeesMotoristNameOnceTheyShareThread(t *testing.T) {
 	f := startFixture(t)
 	requestID := f.createQuote(t).RequestID
-	assert.Nil(t, getRequest(t, f.workshop, requestID).MotoristName)
+	assert.Nil(t, f.workshop.GetRequest(t, requestID).MotoristName)
 
 	f.motorist.OpenThread(t, fields{"requestId": requestID, "workshopId": f.workshop.WorkshopID()})
 
-	assert.Equal(t, new("Mei Lin Tan"), getRequest(t, f.workshop, requestID).MotoristName)
-	assert.Nil(t, getRequest(t, f.CreateWorkshop(t), requestID).MotoristName)
+	assert.Equal(t, new("Mei Lin Tan"), f.workshop.GetRequest(t, requestID).MotoristName)
+	assert.Nil(t, f.CreateWorkshop(t).GetRequest(t, requestID).MotoristName)
 }
 
 func TestAcceptedWorkshopSeesPlateButNoCoordinates(t *testing.T) {
@@ -67,7 +66,7 @@ func TestAcceptedWorkshopSeesPlateButNoCoordinates(t *testing.T) {
 	request := f.createDetailedRequest(t)
 	f.motorist.AcceptQuote(t, f.workshop.CreateQuote(t, request.ID).ID)
 
-	actualRequest := getRequest(t, f.workshop, request.ID)
+	actualRequest := f.workshop.GetRequest(t, request.ID)
 
 	assert.Equal(t, request.Vehicle, actualRequest.Vehicle)
 	assert.Nil(t, actualRequest.Lat)

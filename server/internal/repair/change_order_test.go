@@ -35,7 +35,7 @@ func TestRepeatedApprovalCountsAndNotifiesOnce(t *testing.T) {
 	f.approveChangeOrder(t, changeOrder.ID)
 	f.approveChangeOrder(t, changeOrder.ID)
 
-	assert.Equal(t, 33000, getJob(t, f.workshop, job.ID).AgreedTotalCents)
+	assert.Equal(t, 33000, f.workshop.GetJob(t, job.ID).AgreedTotalCents)
 	assert.Equal(t, []string{"Extra work approved: Mei Lin Tan approved S$80 of extra work on SGX1234A. The agreed total is S$330."},
 		f.listNotificationTexts(t, f.workshop, "change_order_approved"))
 }
@@ -68,7 +68,7 @@ func TestReadyJobTakesNoExtraWork(t *testing.T) {
 	job := f.createJob(t, inProgress, ready)
 
 	assertConflict(t, f.workshop.Post(t, formatJobPath(job.ID)+"/change-orders", fields{"description": "Wipers", "priceCents": 3000}), "job_ready")
-	assert.Empty(t, getJob(t, f.motorist, job.ID).ChangeOrders)
+	assert.Empty(t, f.motorist.GetJob(t, job.ID).ChangeOrders)
 }
 
 func TestJobTakesAtMostTwentyChangeOrders(t *testing.T) {

@@ -33,7 +33,7 @@ func (f fixture) runQueuedOnLock(t *testing.T, table string, id uuid.UUID, befor
 		require.NoError(t, tx.Exec("SELECT FROM "+table+" WHERE id = ? FOR NO KEY UPDATE", id).Error)
 		for index, call := range calls {
 			group.Go(func() { statuses[index] = call().Status })
-			f.WaitForRowCount(t, index+1, "pg_stat_activity", "datname = current_database() AND wait_event_type = 'Lock'")
+			f.WaitForLockWaiters(t, index+1)
 		}
 		beforeUnlock()
 		return nil
@@ -115,7 +115,7 @@ func TestAcceptAgainstExpirySweepHasOneWinner(t *testing.T) {
 	runSweep()
 
 	assert.Equal(t, []int{http.StatusOK}, statuses)
-	assert.Equal(t, openapi.RequestStatusAccepted, getRequest(t, f.motorist, quote.RequestID).Status)
+	assert.Equal(t, openapi.RequestStatusAccepted, f.motorist.GetRequest(t, quote.RequestID).Status)
 
 	quote = f.workshop.CreateQuote(t, f.motorist.CreateRequest(t).ID)
 	laterClock.Advance(day)
@@ -132,7 +132,7 @@ func TestApproveAgainstWithdrawHasOneWinner(t *testing.T) {
 	path = formatChangeOrderPath(f.createChangeOrder(t, job.ID, fields{"priceCents": 12000}).ID)
 	f.assertFirstCallWins(t, "jobs", job.ID, preparePost(t, f.workshop, path+"/withdraw", nil), preparePost(t, f.motorist, path+"/approve", nil))
 
-	assert.Equal(t, 33000, getJob(t, f.motorist, job.ID).AgreedTotalCents)
+	assert.Equal(t, 33000, f.motorist.GetJob(t, job.ID).AgreedTotalCents)
 }
 
 func TestConcurrentRatingsAreBothInAverage(t *testing.T) {
@@ -144,7 +144,7 @@ func TestConcurrentRatingsAreBothInAverage(t *testing.T) {
 		preparePost(t, f.motorist, formatJobPath(job.ID)+"/rating", fields{"stars": 5}),
 		preparePost(t, otherMotorist, formatJobPath(otherJob.ID)+"/rating", fields{"stars": 2}))
 
-	assert.Equal(t, new(3.5), getJob(t, f.motorist, job.ID).Workshop.RatingAvg)
+	assert.Equal(t, new(3.5), f.motorist.GetJob(t, job.ID).Workshop.RatingAvg)
 }
 
 func TestAccountDeletionErasesCommentOfRatingInFlight(t *testing.T) {

@@ -49,5 +49,5 @@ func TestApprovedHoursThatCoverDelayClearIt(t *testing.T) {
 
 	f.approveChangeOrder(t, f.createChangeOrder(t, job.ID, fields{"extraHours": 8}).ID)
 
-	assert.Nil(t, getJob(t, f.motorist, job.ID).RevisedReadyAt)
+	assert.Nil(t, f.motorist.GetJob(t, job.ID).RevisedReadyAt)
 }

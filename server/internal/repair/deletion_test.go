@@ -16,11 +16,6 @@ func (f fixture) deleteVehicle(t *testing.T, vehicleID *uuid.UUID) testserver.Re
 	return f.motorist.Delete(t, "/vehicles/"+vehicleID.String())
 }
 
-func deleteAccount(t *testing.T, client *testserver.Client) {
-	t.Helper()
-	client.Delete(t, "/me").RequireStatus(t, http.StatusNoContent)
-}
-
 func TestActiveJobBlocksVehicleDeletion(t *testing.T) {
 	f := startFixture(t)
 	job := f.createJob(t)
@@ -38,8 +33,8 @@ func TestVehicleDeletionCancelsOnlyItsOpenRequests(t *testing.T) {
 
 	f.deleteVehicle(t, request.VehicleID).RequireStatus(t, http.StatusNoContent)
 
-	assert.Equal(t, openapi.RequestStatusCancelled, getRequest(t, f.motorist, request.ID).Status)
-	assert.Equal(t, otherRequest, getRequest(t, f.motorist, otherRequest.ID))
+	assert.Equal(t, openapi.RequestStatusCancelled, f.motorist.GetRequest(t, request.ID).Status)
+	assert.Equal(t, otherRequest, f.motorist.GetRequest(t, otherRequest.ID))
 }
 
 func TestVehicleDeletionLeavesExpiredRequestExpired(t *testing.T) {
@@ -49,13 +44,13 @@ func TestVehicleDeletionLeavesExpiredRequestExpired(t *testing.T) {
 
 	f.deleteVehicle(t, request.VehicleID).RequireStatus(t, http.StatusNoContent)
 
-	assert.Equal(t, openapi.RequestStatusExpired, getRequest(t, f.motorist, request.ID).Status)
+	assert.Equal(t, openapi.RequestStatusExpired, f.motorist.GetRequest(t, request.ID).Status)
 }
 
 func TestAcceptAgainstVehicleDeletionHasOneWinner(t *testing.T) {
 	f := startFixture(t)
 	quote := f.createQuote(t)
-	vehicleID := getRequest(t, f.motorist, quote.RequestID).VehicleID
+	vehicleID := f.motorist.GetRequest(t, quote.RequestID).VehicleID
 
 	f.assertFirstCallWins(t, "requests", quote.RequestID,
 		preparePost(t, f.motorist, formatQuotePath(quote.ID)+"/accept", nil), func() testserver.Response { return f.deleteVehicle(t, vehicleID) })
@@ -65,9 +60,9 @@ func TestMotoristDeletionCancelsJobAndTellsWorkshopNothingPersonal(t *testing.T)
 	f := startFixture(t)
 	job := f.createJob(t, inProgress)
 
-	deleteAccount(t, f.motorist)
+	f.motorist.DeleteAccount(t)
 
-	assert.Equal(t, cancelled, getJob(t, f.workshop, job.ID).Status)
+	assert.Equal(t, cancelled, f.workshop.GetJob(t, job.ID).Status)
 	assert.Equal(t, []string{"Job cancelled: Brakes · S$250. The motorist closed their account."}, f.listNotificationTexts(t, f.workshop, "job_cancelled"))
 }
 
@@ -75,7 +70,7 @@ func TestMotoristDeletionErasesRequestDetails(t *testing.T) {
 	f := startFixture(t)
 	request := f.createDetailedRequest(t)
 
-	deleteAccount(t, f.motorist)
+	f.motorist.DeleteAccount(t)
 
 	assert.Equal(t, 1, f.CountRows(t, "requests",
 		"id = ? AND status = 'cancelled' AND description = '' AND photo_urls = '{}' AND num_nonnulls(lat, lng, vehicle_plate) = 0", request.ID))
@@ -89,18 +84,18 @@ func TestMotoristDeletionErasesOnlyMotoristsReasonsAndComments(t *testing.T) {
 	ratedJob := testserver.CreateCollectedJob(t, f.motorist, f.workshop)
 	f.motorist.Post(t, formatJobPath(ratedJob.ID)+"/rating", fields{"stars": 4, "comment": "Near my flat"}).RequireStatus(t, http.StatusCreated)
 
-	deleteAccount(t, f.motorist)
+	f.motorist.DeleteAccount(t)
 
-	assert.Nil(t, getJob(t, f.workshop, ownCancellation.ID).CancelReason)
-	assert.Equal(t, new("No parts"), getJob(t, f.workshop, workshopCancellation.ID).CancelReason)
-	rating := getJob(t, f.workshop, ratedJob.ID).Rating
+	assert.Nil(t, f.workshop.GetJob(t, ownCancellation.ID).CancelReason)
+	assert.Equal(t, new("No parts"), f.workshop.GetJob(t, workshopCancellation.ID).CancelReason)
+	rating := f.workshop.GetJob(t, ratedJob.ID).Rating
 	assert.Equal(t, &openapi.Rating{JobID: ratedJob.ID, Stars: 4, CreatedAt: rating.CreatedAt}, rating)
 }
 
 func TestReadyJobIsCollectedWithoutRecordAfterMotoristDeletion(t *testing.T) {
 	f := startFixture(t)
 	job := f.createJob(t, inProgress, ready)
-	deleteAccount(t, f.motorist)
+	f.motorist.DeleteAccount(t)
 
 	assert.Equal(t, collected, f.workshop.MoveJob(t, job.ID, collected).Status)
 	assert.Zero(t, f.CountRows(t, "service_records", "job_id = ?", job.ID))
@@ -110,7 +105,7 @@ func TestWorkshopClosureWithdrawsPendingQuotes(t *testing.T) {
 	f := startFixture(t)
 	quote := f.createQuote(t)
 
-	deleteAccount(t, f.workshop)
+	f.workshop.DeleteAccount(t)
 
 	assert.Equal(t, 1, f.CountRows(t, "quotes", "id = ? AND status = 'withdrawn'", quote.ID))
 }
@@ -120,9 +115,9 @@ func TestWorkshopClosureCancelsOnlyJobsBeforeReady(t *testing.T) {
 	startedJob := f.createJob(t, inProgress)
 	readyJob := f.workshop.MoveJob(t, testserver.CreateJob(t, f.motorist, f.workshop).ID, inProgress, ready)
 
-	deleteAccount(t, f.workshop)
+	f.workshop.DeleteAccount(t)
 
-	assert.Equal(t, cancelled, getJob(t, f.motorist, startedJob.ID).Status)
+	assert.Equal(t, cancelled, f.motorist.GetJob(t, startedJob.ID).Status)
 	assert.Len(t, f.listNotificationTexts(t, f.motorist, "job_cancelled"), 1)
 	assert.Equal(t, collected, f.motorist.MoveJob(t, readyJob.ID, collected).Status)
 }

@@ -52,7 +52,7 @@ func TestJobFollowsItsStateMachine(t *testing.T) {
 			}
 		}
 
-		job = getJob(t, f.motorist, job.ID)
+		job = f.motorist.GetJob(t, job.ID)
 		for index := range job.Timeline {
 			job.Timeline[index].MovedAt = time.Time{}
 		}

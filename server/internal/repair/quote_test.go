@@ -11,11 +11,6 @@ import (
 	"pitkaki/server/internal/testserver"
 )
 
-func postQuote(t *testing.T, workshop *testserver.Client, requestID uuid.UUID, overrides ...fields) testserver.Response {
-	t.Helper()
-	return workshop.Post(t, formatRequestPath(requestID)+"/quotes", testserver.MergeFields(fields{"priceCents": 25000, "estHours": 24}, overrides))
-}
-
 func TestMotoristReadsEachQuoteAsItWasSent(t *testing.T) {
 	f := startFixture(t)
 	f.ExecSQL(t, "UPDATE workshops SET rating_avg = 4.7, rating_count = 3")
@@ -46,14 +41,14 @@ func TestInvalidQuoteNamesItsField(t *testing.T) {
 	request := f.motorist.CreateRequest(t)
 
 	for field, value := range map[string]any{"priceCents": 99, "estHours": 721, "validUntil": "2027-03-07", "earliestDropOffDate": "2028-03-07"} {
-		assert.Contains(t, postQuote(t, f.workshop, request.ID, fields{field: value}).RequireFieldErrors(t), field)
+		assert.Contains(t, f.workshop.PostQuote(t, request.ID, fields{field: value}).RequireFieldErrors(t), field)
 	}
 }
 
 func TestBreakdownMustAddUpToPrice(t *testing.T) {
 	f := startFixture(t)
 
-	response := postQuote(t, f.workshop, f.motorist.CreateRequest(t).ID,
+	response := f.workshop.PostQuote(t, f.motorist.CreateRequest(t).ID,
 		fields{"breakdown": fields{"partsCents": 15000, "labourCents": 10000, "feesCents": 1}})
 
 	assert.Equal(t, "Parts, labour and fees add up to S$250.01, but the price is S$250.", response.RequireFieldErrors(t)["breakdown"])
@@ -68,21 +63,21 @@ func TestValidUntilDefaultsToRequestsExpiryDateInSingapore(t *testing.T) {
 
 func TestUnapprovedWorkshopCannotQuote(t *testing.T) {
 	f := startFixture(t)
-	f.revokeApproval(t)
+	f.RevokeApproval(t, f.workshop)
 
-	postQuote(t, f.workshop, f.motorist.CreateRequest(t).ID).RequireStatus(t, http.StatusForbidden)
+	f.workshop.PostQuote(t, f.motorist.CreateRequest(t).ID).RequireStatus(t, http.StatusForbidden)
 }
 
 func TestAreasDoNotLimitWhoMayQuote(t *testing.T) {
 	f := startFixture(t, fields{"areas": []string{"tampines"}})
 
-	postQuote(t, f.workshop, f.motorist.CreateRequest(t, fields{"area": "bishan"}).ID).RequireStatus(t, http.StatusCreated)
+	f.workshop.PostQuote(t, f.motorist.CreateRequest(t, fields{"area": "bishan"}).ID).RequireStatus(t, http.StatusCreated)
 }
 
 func TestWorkshopHoldsOnePendingQuotePerRequest(t *testing.T) {
 	f := startFixture(t)
 
-	assertConflict(t, postQuote(t, f.workshop, f.createQuote(t).RequestID), "quote_exists")
+	assertConflict(t, f.workshop.PostQuote(t, f.createQuote(t).RequestID), "quote_exists")
 }
 
 func TestRepeatedQuoteIDReturnsSameQuoteAndNotifiesOnce(t *testing.T) {
@@ -98,7 +93,7 @@ func TestAnotherWorkshopsQuoteIDRevealsNothing(t *testing.T) {
 	f := startFixture(t)
 	quote := f.createQuote(t)
 
-	postQuote(t, f.CreateWorkshop(t), quote.RequestID, fields{"id": quote.ID}).RequireStatus(t, http.StatusNotFound)
+	f.CreateWorkshop(t).PostQuote(t, quote.RequestID, fields{"id": quote.ID}).RequireStatus(t, http.StatusNotFound)
 }
 
 func TestQuoteIsValidThroughItsLastDay(t *testing.T) {
@@ -120,7 +115,7 @@ func TestNewQuoteReplacesExpiredOne(t *testing.T) {
 	newQuote := f.workshop.CreateQuote(t, requestID)
 
 	assert.Equal(t, []openapi.Quote{newQuote}, listQuotes(t, f.motorist, requestID))
-	assert.Equal(t, &newQuote, getRequest(t, f.workshop, requestID).OwnQuote)
+	assert.Equal(t, &newQuote, f.workshop.GetRequest(t, requestID).OwnQuote)
 }
 
 func TestWorkshopQuotesAtMostTenTimesPerRequest(t *testing.T) {
@@ -130,7 +125,7 @@ func TestWorkshopQuotesAtMostTenTimesPerRequest(t *testing.T) {
 		f.workshop.Post(t, formatQuotePath(f.workshop.CreateQuote(t, request.ID).ID)+"/withdraw", nil).RequireStatus(t, http.StatusOK)
 	}
 
-	assertConflict(t, postQuote(t, f.workshop, request.ID), "quote_limit")
+	assertConflict(t, f.workshop.PostQuote(t, request.ID), "quote_limit")
 }
 
 func TestRequestTakesAtMostFiftyPendingQuotes(t *testing.T) {
@@ -144,7 +139,7 @@ func TestRequestTakesAtMostFiftyPendingQuotes(t *testing.T) {
 		SELECT ?, id, 100, 1, '2027-03-15' FROM competitors`, request.ID)
 	f.workshop.CreateQuote(t, request.ID)
 
-	assertConflict(t, postQuote(t, f.CreateWorkshop(t), request.ID), "quote_limit")
+	assertConflict(t, f.CreateWorkshop(t).PostQuote(t, request.ID), "quote_limit")
 }
 
 func TestWorkshopQuotesFilterByCategory(t *testing.T) {

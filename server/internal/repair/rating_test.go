@@ -25,7 +25,7 @@ func TestJobIsRatedOnce(t *testing.T) {
 	rating := testserver.Decode[openapi.Rating](t, f.motorist.Post(t, formatJobPath(job.ID)+"/rating", fields{"stars": 4, "comment": "Quick"}))
 
 	assertConflict(t, f.motorist.Post(t, formatJobPath(job.ID)+"/rating", fields{"stars": 1}), "job_rated")
-	assert.Equal(t, &rating, getJob(t, f.workshop, job.ID).Rating)
+	assert.Equal(t, &rating, f.workshop.GetJob(t, job.ID).Rating)
 }
 
 func TestRatingAverageIsRecomputedFromRows(t *testing.T) {
@@ -38,7 +38,7 @@ func TestRatingAverageIsRecomputedFromRows(t *testing.T) {
 		f.motorist.Post(t, formatJobPath(job.ID)+"/rating", fields{"stars": stars}).RequireStatus(t, http.StatusCreated)
 	}
 
-	workshop := getJob(t, f.motorist, job.ID).Workshop
+	workshop := f.motorist.GetJob(t, job.ID).Workshop
 	assert.Equal(t, new(4.3), workshop.RatingAvg)
 	assert.Equal(t, 4, workshop.RatingCount)
 }

@@ -78,9 +78,9 @@ func TestRequestIsExpiredInEveryReadWithoutSweep(t *testing.T) {
 	f := startFixture(t)
 	quote := f.createQuote(t)
 
-	f.Clock.Set(getRequest(t, f.motorist, quote.RequestID).ExpiresAt)
+	f.Clock.Set(f.motorist.GetRequest(t, quote.RequestID).ExpiresAt)
 
-	assert.Equal(t, openapi.RequestStatusExpired, getRequest(t, f.motorist, quote.RequestID).Status)
+	assert.Equal(t, openapi.RequestStatusExpired, f.motorist.GetRequest(t, quote.RequestID).Status)
 	assert.Equal(t, openapi.QuoteStatusDeclined, listQuotes(t, f.motorist, quote.RequestID)[0].Status)
 	assert.Empty(t, listIDs(t, f.motorist, "/requests?group=open"))
 	assert.Empty(t, listIDs(t, f.CreateWorkshop(t), "/open-requests"))
@@ -98,7 +98,7 @@ func TestRequestIsExpiredInEveryWriteWithoutSweep(t *testing.T) {
 	assertConflict(t, f.motorist.Post(t, formatQuotePath(quote.ID)+"/accept", nil), "request_expired")
 	assertConflict(t, f.motorist.Post(t, formatRequestPath(quote.RequestID)+"/cancel", nil), "request_expired")
 	assertConflict(t, f.workshop.Post(t, formatQuotePath(quote.ID)+"/withdraw", nil), "request_expired")
-	assertConflict(t, postQuote(t, f.CreateWorkshop(t), quote.RequestID), "request_expired")
+	assertConflict(t, f.CreateWorkshop(t).PostQuote(t, quote.RequestID), "request_expired")
 }
 
 func TestEachRequestIsInExactlyOneGroup(t *testing.T) {
@@ -117,12 +117,12 @@ func TestEachRequestIsInExactlyOneGroup(t *testing.T) {
 func TestRequestCountsOnlyAcceptableQuotesWhileOpen(t *testing.T) {
 	f := startFixture(t)
 	requestID := f.createQuote(t, fields{"priceCents": 1000}).RequestID
-	f.revokeApproval(t)
+	f.RevokeApproval(t, f.workshop)
 	f.CreateWorkshop(t).CreateQuote(t, requestID, fields{"priceCents": 2000, "validUntil": "2027-03-08"})
 	f.CreateWorkshop(t).CreateQuote(t, requestID, fields{"priceCents": 3000})
 	f.Clock.Advance(day)
 
-	request := getRequest(t, f.motorist, requestID)
+	request := f.motorist.GetRequest(t, requestID)
 
 	assert.Equal(t, new(1), request.QuoteCount)
 	assert.Equal(t, new(3000), request.LowestPriceCents)

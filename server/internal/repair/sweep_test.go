@@ -131,7 +131,7 @@ func TestNewRequestsPushHonoursSwitch(t *testing.T) {
 
 func TestNewRequestsPushSkipsUnapprovedWorkshop(t *testing.T) {
 	f := startFixture(t)
-	f.revokeApproval(t)
+	f.RevokeApproval(t, f.workshop)
 	f.motorist.CreateRequest(t)
 
 	assert.Empty(t, f.notifyNewRequests(t))

@@ -49,6 +49,9 @@ var loadContractRouter = sync.OnceValues(func() (routers.Router, error) {
 	return gorillamux.NewRouter(apiContract.Document)
 })
 
+// NewClient returns a signed-out client.
+func (server *Server) NewClient() *Client { return &Client{BaseURL: server.URL} }
+
 // Get calls GET path.
 func (client *Client) Get(t testing.TB, path string) Response {
 	t.Helper()

@@ -3,10 +3,8 @@ package testserver
 import (
 	"net/http"
 	"testing"
-	"time"
 
 	"github.com/google/uuid"
-	"github.com/stretchr/testify/require"
 
 	"pitkaki/server/internal/notification"
 )
@@ -24,12 +22,4 @@ func (server *Server) WaitForPushes(t testing.TB) []notification.Push {
 	t.Helper()
 	server.WaitForRowCount(t, 0, "push_deliveries", "status IN ('pending', 'sending')")
 	return server.Pushes.ListPushes()
-}
-
-// WaitForRowCount waits until expectedCount rows of table match condition.
-func (server *Server) WaitForRowCount(t testing.TB, expectedCount int, table, condition string, arguments ...any) {
-	t.Helper()
-	hasExpectedCount := func() bool { return server.CountRows(t, table, condition, arguments...) == expectedCount }
-	require.Eventually(t, hasExpectedCount, 30*time.Second, 10*time.Millisecond,
-		"expected %d rows in %s where %s", expectedCount, table, condition)
 }

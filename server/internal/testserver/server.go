@@ -34,6 +34,11 @@ type Server struct {
 // Option changes the settings or dependencies before the server starts.
 type Option func(settings *config.Config, dependencies *app.Dependencies)
 
+// WithoutResendInterval is an Option that lets a contact sign in several times at once.
+func WithoutResendInterval(settings *config.Config, _ *app.Dependencies) {
+	settings.CodeLimits.ResendInterval = 0
+}
+
 // Start marks t parallel and runs a server until it ends.
 func Start(t *testing.T, options ...Option) *Server {
 	t.Helper()
@@ -83,18 +88,4 @@ func (server *Server) serve(t *testing.T) {
 		assert.NoError(t, <-serveErrors)
 		assert.NoError(t, server.Close())
 	})
-}
-
-// ExecSQL runs a statement as the operator would.
-func (server *Server) ExecSQL(t testing.TB, statement string, arguments ...any) {
-	t.Helper()
-	require.NoError(t, server.DB.Exec(statement, arguments...).Error)
-}
-
-// CountRows counts the rows of table that match condition.
-func (server *Server) CountRows(t testing.TB, table, condition string, arguments ...any) int {
-	t.Helper()
-	var rowCount int64
-	require.NoError(t, server.DB.Table(table).Where(condition, arguments...).Count(&rowCount).Error)
-	return int(rowCount)
 }

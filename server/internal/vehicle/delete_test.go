@@ -39,7 +39,7 @@ func TestDeletionCancelsOpenRequests(t *testing.T) {
 
 	owner.deleteVehicle(t)
 
-	request = testserver.Decode[openapi.RepairRequest](t, owner.Get(t, "/requests/"+request.ID.String()))
+	request = owner.GetRequest(t, request.ID)
 	assert.Equal(t, openapi.RequestStatusCancelled, request.Status)
 }
 
@@ -49,7 +49,7 @@ func TestPastJobKeepsSnapshotOfDeletedVehicle(t *testing.T) {
 
 	owner.deleteVehicle(t)
 
-	job := testserver.Decode[openapi.Job](t, owner.Get(t, "/jobs/"+record.JobID.String()))
+	job := owner.GetJob(t, *record.JobID)
 	assert.Equal(t, &owner.vehicle.Plate, job.Vehicle.Plate)
 }
 

@@ -15,16 +15,6 @@ import (
 
 const invalidCodeMessage = "This code is wrong, used or expired. Ask the owner for a new one."
 
-func createInvitationCode(t *testing.T, owner *testserver.Client) string {
-	t.Helper()
-	return testserver.Decode[openapi.Invitation](t, owner.Post(t, "/me/workshop/invitations", nil)).Code
-}
-
-func joinWorkshop(t *testing.T, user *testserver.Client, code string) testserver.Response {
-	t.Helper()
-	return user.Post(t, "/me/workshop/join", fields{"code": code})
-}
-
 func createUserWithoutWorkshop(t *testing.T, server *testserver.Server) *testserver.Client {
 	t.Helper()
 	return server.CreateUser(t, openapi.RoleWorkshop, "Siti Aminah")
@@ -33,9 +23,9 @@ func createUserWithoutWorkshop(t *testing.T, server *testserver.Server) *testser
 func TestInvitationCodeToleratesSpacesAndCase(t *testing.T) {
 	server := testserver.Start(t)
 	owner := server.CreateWorkshop(t)
-	typedCode := " " + strings.ToLower(strings.ReplaceAll(createInvitationCode(t, owner), "-", " "))
+	typedCode := " " + strings.ToLower(strings.ReplaceAll(owner.CreateInvitationCode(t), "-", " "))
 
-	workshop := testserver.Decode[openapi.Workshop](t, joinWorkshop(t, createUserWithoutWorkshop(t, server), typedCode))
+	workshop := testserver.Decode[openapi.Workshop](t, createUserWithoutWorkshop(t, server).JoinWorkshop(t, typedCode))
 
 	assert.Equal(t, owner.WorkshopID(), workshop.ID)
 }
@@ -43,20 +33,20 @@ func TestInvitationCodeToleratesSpacesAndCase(t *testing.T) {
 func TestInvitationCodeIsNotStored(t *testing.T) {
 	server := testserver.Start(t)
 
-	code := createInvitationCode(t, server.CreateWorkshop(t))
+	code := server.CreateWorkshop(t).CreateInvitationCode(t)
 
 	assert.Zero(t, server.CountRows(t, "invitations", "CAST(invitations AS text) ILIKE ?", "%"+strings.ReplaceAll(code, "-", "%")+"%"))
 }
 
 func TestConcurrentJoinsWithOneCodeAdmitOneUser(t *testing.T) {
 	server := testserver.Start(t)
-	code := createInvitationCode(t, server.CreateWorkshop(t))
+	code := server.CreateWorkshop(t).CreateInvitationCode(t)
 	users := []*testserver.Client{createUserWithoutWorkshop(t, server), createUserWithoutWorkshop(t, server)}
 
 	statuses := make([]int, len(users))
 	var calls sync.WaitGroup
 	for index, user := range users {
-		calls.Go(func() { statuses[index] = joinWorkshop(t, user, code).Status })
+		calls.Go(func() { statuses[index] = user.JoinWorkshop(t, code).Status })
 	}
 	calls.Wait()
 
@@ -65,42 +55,42 @@ func TestConcurrentJoinsWithOneCodeAdmitOneUser(t *testing.T) {
 
 func TestInvitationExpiresAfter48Hours(t *testing.T) {
 	server := testserver.Start(t)
-	code := createInvitationCode(t, server.CreateWorkshop(t))
+	code := server.CreateWorkshop(t).CreateInvitationCode(t)
 	server.Clock.Advance(48 * time.Hour)
 
-	response := joinWorkshop(t, createUserWithoutWorkshop(t, server), code)
+	response := createUserWithoutWorkshop(t, server).JoinWorkshop(t, code)
 
 	assert.Equal(t, invalidCodeMessage, response.RequireFieldErrors(t)["code"])
 }
 
 func TestWrongInvitationCodeIsRefused(t *testing.T) {
 	server := testserver.Start(t)
-	createInvitationCode(t, server.CreateWorkshop(t))
+	server.CreateWorkshop(t).CreateInvitationCode(t)
 
-	response := joinWorkshop(t, createUserWithoutWorkshop(t, server), "AAAA-BBBB-CCCC")
+	response := createUserWithoutWorkshop(t, server).JoinWorkshop(t, "AAAA-BBBB-CCCC")
 
 	assert.Equal(t, invalidCodeMessage, response.RequireFieldErrors(t)["code"])
 }
 
 func TestOnlyOwnerCreatesInvitations(t *testing.T) {
 	server := testserver.Start(t)
-	colleague := createColleague(t, server, server.CreateWorkshop(t))
+	colleague := server.CreateColleague(t, server.CreateWorkshop(t))
 
 	colleague.Post(t, "/me/workshop/invitations", nil).RequireStatus(t, http.StatusForbidden)
 }
 
 func TestMotoristCannotJoinWorkshop(t *testing.T) {
 	server := testserver.Start(t)
-	code := createInvitationCode(t, server.CreateWorkshop(t))
+	code := server.CreateWorkshop(t).CreateInvitationCode(t)
 
-	joinWorkshop(t, server.CreateMotorist(t), code).RequireStatus(t, http.StatusForbidden)
+	server.CreateMotorist(t).JoinWorkshop(t, code).RequireStatus(t, http.StatusForbidden)
 }
 
 func TestStaffCannotJoinSecondWorkshop(t *testing.T) {
 	server := testserver.Start(t)
-	code := createInvitationCode(t, server.CreateWorkshop(t))
+	code := server.CreateWorkshop(t).CreateInvitationCode(t)
 
-	response := joinWorkshop(t, server.CreateWorkshop(t), code)
+	response := server.CreateWorkshop(t).JoinWorkshop(t, code)
 
 	assert.Equal(t, "already_in_workshop", response.RequireError(t, http.StatusConflict).Code)
 }
@@ -109,7 +99,7 @@ func TestUnusedInvitationsAreLimitedUntilTheyExpire(t *testing.T) {
 	server := testserver.Start(t)
 	owner := server.CreateWorkshop(t)
 	for range 20 {
-		createInvitationCode(t, owner)
+		owner.CreateInvitationCode(t)
 	}
 
 	owner.Post(t, "/me/workshop/invitations", nil).RequireStatus(t, http.StatusConflict)
@@ -123,7 +113,7 @@ func TestFullWorkshopAdmitsNoMoreStaff(t *testing.T) {
 	server.ExecSQL(t, `INSERT INTO users (role, email, workshop_id)
 		SELECT 'workshop', index || '@pitkaki.test', ? FROM generate_series(1, 49) AS index`, owner.WorkshopID())
 
-	response := joinWorkshop(t, createUserWithoutWorkshop(t, server), createInvitationCode(t, owner))
+	response := createUserWithoutWorkshop(t, server).JoinWorkshop(t, owner.CreateInvitationCode(t))
 
 	assert.Equal(t, "staff_limit", response.RequireError(t, http.StatusConflict).Code)
 }

@@ -167,7 +167,7 @@ func TestMotoristStillSeesBookedWorkshopThatLostApproval(t *testing.T) {
 	motorist, owner := server.CreateMotorist(t), server.CreateWorkshop(t)
 	testserver.CreateJob(t, motorist, owner)
 
-	server.ExecSQL(t, "UPDATE workshops SET approved = false")
+	server.RevokeApproval(t, owner)
 
 	assert.False(t, getProfile(t, motorist, owner.WorkshopID()).Approved)
 }

@@ -12,13 +12,6 @@ import (
 	"pitkaki/server/internal/testserver"
 )
 
-func createColleague(t *testing.T, server *testserver.Server, owner *testserver.Client) *testserver.Client {
-	t.Helper()
-	colleague := createUserWithoutWorkshop(t, server)
-	joinWorkshop(t, colleague, createInvitationCode(t, owner)).RequireStatus(t, http.StatusOK)
-	return colleague
-}
-
 func removeStaffMember(t *testing.T, caller, member *testserver.Client) testserver.Response {
 	t.Helper()
 	return caller.Delete(t, "/me/workshop/staff/"+member.User.ID.String())
@@ -33,7 +26,7 @@ func TestStaffListHasOwnerThenColleaguesInJoiningOrder(t *testing.T) {
 	server := testserver.Start(t)
 	server.CreateWorkshop(t)
 	owner := server.CreateWorkshop(t)
-	firstColleague, secondColleague := createColleague(t, server, owner), createColleague(t, server, owner)
+	firstColleague, secondColleague := server.CreateColleague(t, owner), server.CreateColleague(t, owner)
 
 	page := testserver.Decode[openapi.StaffMemberPage](t, secondColleague.Get(t, "/me/workshop/staff"))
 
@@ -48,7 +41,7 @@ func TestColleagueEditsTheSharedProfile(t *testing.T) {
 	server := testserver.Start(t)
 	owner := server.CreateWorkshop(t)
 
-	saveProfile(t, createColleague(t, server, owner), fields{"name": "Renamed"})
+	saveProfile(t, server.CreateColleague(t, owner), fields{"name": "Renamed"})
 
 	assert.Equal(t, "Renamed", getProfile(t, owner, owner.WorkshopID()).Name)
 }
@@ -56,7 +49,7 @@ func TestColleagueEditsTheSharedProfile(t *testing.T) {
 func TestRemovalEndsAccessAtOnce(t *testing.T) {
 	server := testserver.Start(t)
 	owner := server.CreateWorkshop(t)
-	colleague := createColleague(t, server, owner)
+	colleague := server.CreateColleague(t, owner)
 
 	removeStaffMember(t, owner, colleague).RequireStatus(t, http.StatusNoContent)
 
@@ -67,7 +60,7 @@ func TestColleagueCannotRemoveOwner(t *testing.T) {
 	server := testserver.Start(t)
 	owner := server.CreateWorkshop(t)
 
-	removeStaffMember(t, createColleague(t, server, owner), owner).RequireStatus(t, http.StatusForbidden)
+	removeStaffMember(t, server.CreateColleague(t, owner), owner).RequireStatus(t, http.StatusForbidden)
 }
 
 func TestOwnerCannotRemoveStaffOfAnotherWorkshop(t *testing.T) {
@@ -79,8 +72,8 @@ func TestOwnerCannotRemoveStaffOfAnotherWorkshop(t *testing.T) {
 func TestOwnershipPassesToLongestServingColleague(t *testing.T) {
 	server := testserver.Start(t)
 	owner := server.CreateWorkshop(t)
-	firstColleague := createColleague(t, server, owner)
-	createColleague(t, server, owner)
+	firstColleague := server.CreateColleague(t, owner)
+	server.CreateColleague(t, owner)
 
 	leaveWorkshop(t, owner)
 
@@ -90,12 +83,12 @@ func TestOwnershipPassesToLongestServingColleague(t *testing.T) {
 func TestOwnerLeavingRevokesUnusedCodes(t *testing.T) {
 	server := testserver.Start(t)
 	owner := server.CreateWorkshop(t)
-	createColleague(t, server, owner)
-	code := createInvitationCode(t, owner)
+	server.CreateColleague(t, owner)
+	code := owner.CreateInvitationCode(t)
 
 	leaveWorkshop(t, owner)
 
-	assert.Equal(t, invalidCodeMessage, joinWorkshop(t, owner, code).RequireFieldErrors(t)["code"])
+	assert.Equal(t, invalidCodeMessage, owner.JoinWorkshop(t, code).RequireFieldErrors(t)["code"])
 }
 
 func TestLastUserLeavingUnlistsWorkshopAndClearsPhone(t *testing.T) {
@@ -110,8 +103,8 @@ func TestLastUserLeavingUnlistsWorkshopAndClearsPhone(t *testing.T) {
 func TestConcurrentDeparturesLeaveOneOwner(t *testing.T) {
 	server := testserver.Start(t)
 	owner := server.CreateWorkshop(t)
-	departingMembers := []*testserver.Client{owner, createColleague(t, server, owner), createColleague(t, server, owner)}
-	remainingColleague := createColleague(t, server, owner)
+	departingMembers := []*testserver.Client{owner, server.CreateColleague(t, owner), server.CreateColleague(t, owner)}
+	remainingColleague := server.CreateColleague(t, owner)
 
 	var calls sync.WaitGroup
 	for _, member := range departingMembers {
@@ -135,7 +128,7 @@ func TestLastUserLeavingCancelsBookedJobs(t *testing.T) {
 func TestJobsStayWithWorkshopWhenOwnerLeaves(t *testing.T) {
 	server := testserver.Start(t)
 	owner := server.CreateWorkshop(t)
-	colleague := createColleague(t, server, owner)
+	colleague := server.CreateColleague(t, owner)
 	job := testserver.CreateJob(t, server.CreateMotorist(t), owner)
 
 	leaveWorkshop(t, owner)

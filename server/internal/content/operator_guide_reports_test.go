@@ -56,11 +56,6 @@ func createReviewWithReply(t *testing.T, motorist, workshop *testserver.Client) 
 	return testserver.Decode[openapi.Review](t, workshop.Post(t, replyPath, fields{"reply": "Rude reply"}))
 }
 
-func listOpenRequests(t *testing.T, workshop *testserver.Client) []openapi.RepairRequest {
-	t.Helper()
-	return testserver.Decode[openapi.RepairRequestPage](t, workshop.Get(t, "/open-requests")).Items
-}
-
 func TestGuideListsEachKindOfReportWithItsTextAndAuthor(t *testing.T) {
 	server := testserver.Start(t)
 	motorist, workshop := server.CreateMotorist(t), server.CreateWorkshop(t, fields{"name": "Rude Motor"})
@@ -111,7 +106,7 @@ func TestGuideHidesBookedRequestAndItsPhotos(t *testing.T) {
 
 	runGuideSQLWithID(t, server, "Hide a request", request.ID)
 
-	actualRequest := testserver.Decode[openapi.RepairRequest](t, workshop.Get(t, "/requests/"+request.ID.String()))
+	actualRequest := workshop.GetRequest(t, request.ID)
 	assert.Equal(t, "Removed by Pitkaki.", actualRequest.Description)
 	assert.Empty(t, actualRequest.PhotoUrls)
 	workshop.Get(t, photoURL).RequireStatus(t, http.StatusNotFound)
@@ -123,7 +118,7 @@ func TestGuideExpiresHiddenOpenRequest(t *testing.T) {
 
 	runGuideSQLWithID(t, server, "Hide a request", request.ID)
 
-	assert.Empty(t, listOpenRequests(t, server.CreateWorkshop(t)))
+	assert.Empty(t, server.CreateWorkshop(t).ListOpenRequests(t))
 }
 
 func TestGuideHidesOnlyTheCommentOfReview(t *testing.T) {
@@ -166,7 +161,7 @@ func TestGuideSuspensionExpiresOnlyThatMotoristsRequests(t *testing.T) {
 
 	runGuideSQLWithID(t, server, "Suspend an account", motorist.User.ID)
 
-	openRequests := listOpenRequests(t, server.CreateWorkshop(t))
+	openRequests := server.CreateWorkshop(t).ListOpenRequests(t)
 	require.Len(t, openRequests, 1)
 	assert.Equal(t, otherRequest.ID, openRequests[0].ID)
 }

@@ -87,11 +87,6 @@ func (f fixture) approveChangeOrder(t *testing.T, id uuid.UUID) {
 	f.motorist.Post(t, formatChangeOrderPath(id)+"/approve", nil).RequireStatus(t, http.StatusOK)
 }
 
-func (f fixture) revokeApproval(t *testing.T) {
-	t.Helper()
-	f.ExecSQL(t, "UPDATE workshops SET approved = false WHERE id = ?", f.workshop.WorkshopID())
-}
-
 // listNotificationTexts returns "title: body" for each notification of kind to recipient, oldest first.
 func (f fixture) listNotificationTexts(t *testing.T, recipient *testserver.Client, kind string) []string {
 	t.Helper()
@@ -100,16 +95,6 @@ func (f fixture) listNotificationTexts(t *testing.T, recipient *testserver.Clien
 		Order("created_at").Pluck("title || ': ' || body", &texts).Error
 	require.NoError(t, err)
 	return texts
-}
-
-func getRequest(t *testing.T, client *testserver.Client, id uuid.UUID) openapi.RepairRequest {
-	t.Helper()
-	return testserver.Decode[openapi.RepairRequest](t, client.Get(t, formatRequestPath(id)))
-}
-
-func getJob(t *testing.T, client *testserver.Client, id uuid.UUID) openapi.Job {
-	t.Helper()
-	return testserver.Decode[openapi.Job](t, client.Get(t, formatJobPath(id)))
 }
 
 func listQuotes(t *testing.T, client *testserver.Client, requestID uuid.UUID) []openapi.Quote {
