@@ -136,11 +136,16 @@ func TestFixedLineNumberIsRefusedBesideItsField(t *testing.T) {
 	assert.Contains(t, response.RequireFieldErrors(t)["contact"], "starts with 8 or 9")
 }
 
-func TestSMSIsUnavailableWithoutGateway(t *testing.T) {
-	server := testserver.Start(t, func(_ *config.Config, dependencies *app.Dependencies) { dependencies.SMS = nil })
+func withoutSMS(_ *config.Config, dependencies *app.Dependencies) { dependencies.SMS = nil }
 
-	response := postCodeRequest(t, server, phoneNumber)
+func TestSMSCodeIsUnavailableWithoutGateway(t *testing.T) {
+	response := postCodeRequest(t, testserver.Start(t, withoutSMS), phoneNumber)
 
 	assert.Equal(t, "sms_unavailable", response.RequireError(t, http.StatusServiceUnavailable).Code)
-	assert.False(t, testserver.Decode[openapi.Catalog](t, server.NewClient().Get(t, "/catalog")).Providers.Sms)
+}
+
+func TestCatalogOmitsSMSWithoutGateway(t *testing.T) {
+	response := testserver.Start(t, withoutSMS).NewClient().Get(t, "/catalog")
+
+	assert.False(t, testserver.Decode[openapi.Catalog](t, response).Providers.Sms)
 }

@@ -96,6 +96,13 @@ func TestUnapprovedWorkshopLosesItsOtherThreads(t *testing.T) {
 	assert.Empty(t, chat.workshop.listThreads(t, "").Items)
 	assert.Equal(t, openapi.UnreadCounts{}, chat.workshop.getUnreadCounts(t))
 	requireRefusal(t, chat.workshop.EmitMessage(t, chat.threadID, "Hi"), "not_found")
+}
+
+func TestMessageToAWorkshopThatLostApprovalIsRefused(t *testing.T) {
+	chat := createGeneralThread(t)
+
+	chat.server.RevokeApproval(t, chat.workshop.Client)
+
 	requireRefusal(t, chat.motorist.EmitMessage(t, chat.threadID, "Hello?"), "workshop_unavailable")
 }
 
@@ -116,12 +123,19 @@ func TestMotoristsBlockStopsMessagesBothWays(t *testing.T) {
 	requireRefusal(t, chat.motorist.EmitMessage(t, chat.threadID, "Hello"), "blocked")
 }
 
-func TestWorkshopsBlockStopsNewMessagesAndKeepsTheOldOnes(t *testing.T) {
+func TestWorkshopsBlockStopsNewMessages(t *testing.T) {
+	chat := createGeneralThread(t)
+
+	chat.workshop.Post(t, "/blocks", fields{"partyId": chat.motorist.User.ID}).RequireStatus(t, http.StatusCreated)
+
+	requireRefusal(t, chat.motorist.EmitMessage(t, chat.threadID, "Hello?"), "blocked")
+}
+
+func TestBlockKeepsEarlierMessages(t *testing.T) {
 	chat := createGeneralThread(t)
 	chat.motorist.SendMessage(t, chat.threadID, "Hello")
 
 	chat.workshop.Post(t, "/blocks", fields{"partyId": chat.motorist.User.ID}).RequireStatus(t, http.StatusCreated)
 
-	requireRefusal(t, chat.motorist.EmitMessage(t, chat.threadID, "Hello?"), "blocked")
 	assert.Len(t, chat.motorist.listMessages(t, chat.threadID, "").Items, 1)
 }

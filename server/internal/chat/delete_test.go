@@ -6,7 +6,7 @@ import (
 	"github.com/stretchr/testify/assert"
 )
 
-func TestDeletedAccountsMessagesLeaveTheOtherSidesCountAndPreview(t *testing.T) {
+func TestDeletionRemovesTheUsersMessagesFromListCountAndPreview(t *testing.T) {
 	chat := createGeneralThread(t)
 	chat.motorist.SendMessage(t, chat.threadID, "Hello")
 	reply := chat.workshop.SendMessage(t, chat.threadID, "Hi")
@@ -15,11 +15,18 @@ func TestDeletedAccountsMessagesLeaveTheOtherSidesCountAndPreview(t *testing.T) 
 	chat.motorist.DeleteAccount(t)
 
 	thread := chat.workshop.GetThread(t, chat.threadID)
-	assert.Equal(t, "Deleted account", thread.OtherPartyName)
 	assert.Equal(t, 0, thread.UnreadCount)
 	assert.Equal(t, reply.ID, thread.LastMessage.ID)
 	assert.True(t, reply.SentAt.Equal(thread.LastMessageAt))
 	assert.Equal(t, []int{2}, listSequences(chat.workshop.listMessages(t, chat.threadID, "")))
+}
+
+func TestThreadNamesADeletedMotoristAsDeletedAccount(t *testing.T) {
+	chat := createGeneralThread(t)
+
+	chat.motorist.DeleteAccount(t)
+
+	assert.Equal(t, "Deleted account", chat.workshop.GetThread(t, chat.threadID).OtherPartyName)
 }
 
 func TestDeletedStaffMembersColleaguesKeepTheirMessages(t *testing.T) {

@@ -75,11 +75,10 @@ func TestReadingAThreadMarksOnlyTheReadersNotificationsRead(t *testing.T) {
 	assert.Equal(t, 1, chat.server.CountRows(t, "notifications", "read_at IS NULL AND workshop_id IS NOT NULL"))
 }
 
-func TestStaffShareAThreadAndItsReadState(t *testing.T) {
+func TestStaffShareAThreadsReadState(t *testing.T) {
 	chat := createGeneralThread(t)
 	colleague := chat.addColleague(t)
 	chat.motorist.SendMessage(t, chat.threadID, "Hello")
-	assert.Equal(t, "Hello", testserver.WaitForEvent[openapi.Message](t, colleague.Socket, "message:new").Body)
 
 	colleague.MarkRead(t, chat.threadID)
 	colleague.SendMessage(t, chat.threadID, "Hi")

@@ -1,7 +1,6 @@
 package chat_test
 
 import (
-	"net/http"
 	"strings"
 	"sync"
 	"testing"
@@ -22,6 +21,15 @@ func TestMessageReachesTheOtherSideWithItsRow(t *testing.T) {
 	assert.Equal(t, sent.ID, received.ID)
 	assert.Equal(t, "Open on Sunday?", received.Body)
 	assert.True(t, sent.SentAt.Equal(received.SentAt))
+}
+
+func TestMessageReachesEveryMemberOfStaff(t *testing.T) {
+	chat := createGeneralThread(t)
+	colleague := chat.addColleague(t)
+
+	chat.motorist.SendMessage(t, chat.threadID, "Hello")
+
+	assert.Equal(t, "Hello", testserver.WaitForEvent[openapi.Message](t, colleague.Socket, "message:new").Body)
 }
 
 func TestResendReturnsTheStoredMessageAndChangesNothing(t *testing.T) {
@@ -78,16 +86,6 @@ func TestMessageHoldsUpTo2000CodePoints(t *testing.T) {
 
 	assert.Nil(t, chat.motorist.EmitMessage(t, chat.threadID, strings.Repeat("🚗", 2000)).Error)
 	requireRefusal(t, chat.motorist.EmitMessage(t, chat.threadID, strings.Repeat("a", 2001)), "invalid_input")
-}
-
-func TestPhotoOpensOnlyToTheThreadsParties(t *testing.T) {
-	chat := createGeneralThread(t)
-	photoURL := chat.motorist.UploadPhoto(t)
-
-	chat.motorist.SendMessage(t, chat.threadID, "", fields{"photoUrl": photoURL})
-
-	chat.workshop.Get(t, photoURL).RequireStatus(t, http.StatusOK)
-	chat.server.CreateWorkshop(t).Get(t, photoURL).RequireStatus(t, http.StatusNotFound)
 }
 
 func TestSomeoneElsesPhotoIsRefusedAndNothingIsStored(t *testing.T) {

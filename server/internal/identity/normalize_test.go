@@ -9,7 +9,7 @@ import (
 	"pgregory.net/rapid"
 )
 
-func TestFormatValidity(t *testing.T) {
+func TestValidityNamesExpiryOnlyForValidLicence(t *testing.T) {
 	for expected, person := range map[string]Person{
 		"":                       {LicenceExpiry: "2030-03-05"},
 		"Valid":                  {LicenceValidity: "VALID"},

@@ -8,19 +8,27 @@ import (
 	"pitkaki/server/internal/openapi"
 )
 
-func TestAcceptQuoteBooksJobAndDeclinesOtherQuotes(t *testing.T) {
+func TestAcceptQuoteBooksJob(t *testing.T) {
+	f := startFixture(t)
+	quote := f.createQuote(t)
+
+	job := f.motorist.AcceptQuote(t, quote.ID)
+
+	request := f.motorist.GetRequest(t, quote.RequestID)
+	assert.Equal(t, openapi.RequestStatusAccepted, request.Status)
+	assert.Equal(t, &openapi.JobReference{ID: job.ID, Status: booked, WorkshopName: "Sin Ming Auto", AgreedTotalCents: 25000}, request.Job)
+}
+
+func TestAcceptQuoteDeclinesOnlyOtherQuotes(t *testing.T) {
 	f := startFixture(t)
 	chosenQuote := f.createQuote(t)
 	otherWorkshop := f.CreateWorkshop(t)
 	otherWorkshop.CreateQuote(t, chosenQuote.RequestID)
 
-	job := f.motorist.AcceptQuote(t, chosenQuote.ID)
+	f.motorist.AcceptQuote(t, chosenQuote.ID)
 
-	request := f.motorist.GetRequest(t, chosenQuote.RequestID)
-	assert.Equal(t, openapi.RequestStatusAccepted, request.Status)
-	assert.Equal(t, &openapi.JobReference{ID: job.ID, Status: booked, WorkshopName: "Sin Ming Auto", AgreedTotalCents: 25000}, request.Job)
-	assert.Equal(t, openapi.QuoteStatusAccepted, listQuotes(t, f.workshop, request.ID)[0].Status)
-	assert.Equal(t, openapi.QuoteStatusDeclined, listQuotes(t, otherWorkshop, request.ID)[0].Status)
+	assert.Equal(t, openapi.QuoteStatusAccepted, listQuotes(t, f.workshop, chosenQuote.RequestID)[0].Status)
+	assert.Equal(t, openapi.QuoteStatusDeclined, listQuotes(t, otherWorkshop, chosenQuote.RequestID)[0].Status)
 }
 
 func TestRepeatedAcceptReturnsSameJobAndNotifiesOnce(t *testing.T) {
@@ -46,7 +54,6 @@ func TestQuoteOfWorkshopThatLostApprovalCannotBeAccepted(t *testing.T) {
 	f.RevokeApproval(t, f.workshop)
 
 	assertConflict(t, f.motorist.Post(t, formatQuotePath(quote.ID)+"/accept", nil), "workshop_unapproved")
-	assert.Empty(t, listQuotes(t, f.motorist, quote.RequestID))
 }
 
 func TestWorkshopThatLostApprovalCanFinishItsJob(t *testing.T) {

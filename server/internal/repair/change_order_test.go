@@ -82,16 +82,6 @@ func TestJobTakesAtMostTwentyChangeOrders(t *testing.T) {
 	assertConflict(t, response, "change_order_limit")
 }
 
-func TestChangeOrderPhotoOpensOnlyToJobsMotorist(t *testing.T) {
-	f := startFixture(t)
-	photoURL := f.workshop.UploadPhoto(t)
-
-	f.createChangeOrder(t, f.createJob(t).ID, fields{"photoUrl": photoURL})
-
-	f.motorist.Get(t, photoURL).RequireStatus(t, http.StatusOK)
-	f.CreateMotorist(t).Get(t, photoURL).RequireStatus(t, http.StatusNotFound)
-}
-
 func TestLongDefaultWorkDoneIsStillValidInput(t *testing.T) {
 	f := startFixture(t)
 	job := f.createJob(t)

@@ -102,24 +102,33 @@ func TestAcceptLosesToExpiryWhileWaitingForLock(t *testing.T) {
 	assert.Equal(t, []int{http.StatusConflict}, statuses)
 }
 
-func TestAcceptAgainstExpirySweepHasOneWinner(t *testing.T) {
-	f := startFixture(t)
-	quote := f.createQuote(t)
-	// For the other instance, whose clock is ahead, the request has expired.
+// expireOnLaterClock runs the expiry sweep as an instance whose clock is a request's lifetime ahead.
+func (f fixture) expireOnLaterClock(t *testing.T) {
+	t.Helper()
 	var laterClock fake.Clock
 	laterClock.Set(f.Clock.Now().Add(requestLifetime))
-	runSweep := func() { require.NoError(t, repair.NewService(f.DB, &laterClock).ExpireRequests(t.Context())) }
+	require.NoError(t, repair.NewService(f.DB, &laterClock).ExpireRequests(t.Context()))
+}
+
+func TestExpirySweepSkipsRequestThatIsBeingAccepted(t *testing.T) {
+	f := startFixture(t)
+	quote := f.createQuote(t)
 
 	// The accept holds the request and blocks on the quote while the sweep runs.
-	statuses := f.runQueuedOnLock(t, "quotes", quote.ID, runSweep, preparePost(t, f.motorist, formatQuotePath(quote.ID)+"/accept", nil))
-	runSweep()
+	statuses := f.runQueuedOnLock(t, "quotes", quote.ID, func() { f.expireOnLaterClock(t) },
+		preparePost(t, f.motorist, formatQuotePath(quote.ID)+"/accept", nil))
+	f.expireOnLaterClock(t)
 
 	assert.Equal(t, []int{http.StatusOK}, statuses)
 	assert.Equal(t, openapi.RequestStatusAccepted, f.motorist.GetRequest(t, quote.RequestID).Status)
+}
 
-	quote = f.workshop.CreateQuote(t, f.motorist.CreateRequest(t).ID)
-	laterClock.Advance(day)
-	runSweep()
+func TestRequestThatAnotherInstanceExpiredCannotBeAccepted(t *testing.T) {
+	f := startFixture(t)
+	quote := f.createQuote(t)
+
+	f.expireOnLaterClock(t)
+
 	assertConflict(t, f.motorist.Post(t, formatQuotePath(quote.ID)+"/accept", nil), "request_expired")
 }
 

@@ -17,15 +17,24 @@ func (f fixture) postDelay(t *testing.T, jobID uuid.UUID, readyAt time.Time) tes
 	return f.workshop.Post(t, formatJobPath(jobID)+"/delay", fields{"readyAt": readyAt, "reason": "The part is late."})
 }
 
-func TestDelayKeepsAgreedEstimateAndNotifiesOnce(t *testing.T) {
+func TestDelayKeepsAgreedEstimate(t *testing.T) {
 	f := startFixture(t)
 	job := f.createJob(t, inProgress)
-	f.postDelay(t, job.ID, buildMarchTime(11, 15, 0)).RequireStatus(t, http.StatusOK)
 
 	delayedJob := testserver.Decode[openapi.Job](t, f.postDelay(t, job.ID, buildMarchTime(11, 15, 0)))
 
 	assert.Equal(t, job.EstimatedReadyAt, delayedJob.EstimatedReadyAt)
 	assert.WithinDuration(t, buildMarchTime(11, 15, 0), *delayedJob.RevisedReadyAt, 0)
+}
+
+func TestRepeatedDelayNotifiesOnce(t *testing.T) {
+	f := startFixture(t)
+	job := f.createJob(t, inProgress)
+
+	for range 2 {
+		f.postDelay(t, job.ID, buildMarchTime(11, 15, 0)).RequireStatus(t, http.StatusOK)
+	}
+
 	assert.Equal(t, []string{"SGX1234A will take longer: Sin Ming Auto now expects it by Thu 11 Mar, 3:00 pm. Reason: The part is late."},
 		f.listNotificationTexts(t, f.motorist, "job_delayed"))
 }

@@ -16,17 +16,6 @@ func (f fixture) deleteVehicle(t *testing.T, vehicleID *uuid.UUID) testserver.Re
 	return f.motorist.Delete(t, "/vehicles/"+vehicleID.String())
 }
 
-func TestActiveJobBlocksVehicleDeletion(t *testing.T) {
-	f := startFixture(t)
-	job := f.createJob(t)
-
-	for _, status := range []openapi.JobStatus{booked, inProgress, ready} {
-		f.workshop.MoveJob(t, job.ID, status)
-
-		assertConflict(t, f.deleteVehicle(t, job.VehicleID), "vehicle_has_active_job")
-	}
-}
-
 func TestVehicleDeletionCancelsOnlyItsOpenRequests(t *testing.T) {
 	f := startFixture(t)
 	request, otherRequest := f.motorist.CreateRequest(t), f.motorist.CreateRequest(t)
@@ -76,20 +65,27 @@ func TestMotoristDeletionErasesRequestDetails(t *testing.T) {
 		"id = ? AND status = 'cancelled' AND description = '' AND photo_urls = '{}' AND num_nonnulls(lat, lng, vehicle_plate) = 0", request.ID))
 }
 
-func TestMotoristDeletionErasesOnlyMotoristsReasonsAndComments(t *testing.T) {
+func TestMotoristDeletionErasesOnlyMotoristsCancelReasons(t *testing.T) {
 	f := startFixture(t)
 	ownCancellation, workshopCancellation := f.createJob(t), testserver.CreateJob(t, f.motorist, f.workshop)
 	f.motorist.Post(t, formatJobPath(ownCancellation.ID)+"/status", fields{"status": cancelled, "reason": "In hospital"}).RequireStatus(t, http.StatusOK)
 	f.workshop.Post(t, formatJobPath(workshopCancellation.ID)+"/status", fields{"status": cancelled, "reason": "No parts"}).RequireStatus(t, http.StatusOK)
-	ratedJob := testserver.CreateCollectedJob(t, f.motorist, f.workshop)
-	f.motorist.Post(t, formatJobPath(ratedJob.ID)+"/rating", fields{"stars": 4, "comment": "Near my flat"}).RequireStatus(t, http.StatusCreated)
 
 	f.motorist.DeleteAccount(t)
 
 	assert.Nil(t, f.workshop.GetJob(t, ownCancellation.ID).CancelReason)
 	assert.Equal(t, new("No parts"), f.workshop.GetJob(t, workshopCancellation.ID).CancelReason)
-	rating := f.workshop.GetJob(t, ratedJob.ID).Rating
-	assert.Equal(t, &openapi.Rating{JobID: ratedJob.ID, Stars: 4, CreatedAt: rating.CreatedAt}, rating)
+}
+
+func TestMotoristDeletionErasesOnlyCommentOfRating(t *testing.T) {
+	f := startFixture(t)
+	job := f.createJob(t, inProgress, ready, collected)
+	f.motorist.Post(t, formatJobPath(job.ID)+"/rating", fields{"stars": 4, "comment": "Near my flat"}).RequireStatus(t, http.StatusCreated)
+
+	f.motorist.DeleteAccount(t)
+
+	rating := f.workshop.GetJob(t, job.ID).Rating
+	assert.Equal(t, &openapi.Rating{JobID: job.ID, Stars: 4, CreatedAt: rating.CreatedAt}, rating)
 }
 
 func TestReadyJobIsCollectedWithoutRecordAfterMotoristDeletion(t *testing.T) {
@@ -119,5 +115,14 @@ func TestWorkshopClosureCancelsOnlyJobsBeforeReady(t *testing.T) {
 
 	assert.Equal(t, cancelled, f.motorist.GetJob(t, startedJob.ID).Status)
 	assert.Len(t, f.listNotificationTexts(t, f.motorist, "job_cancelled"), 1)
-	assert.Equal(t, collected, f.motorist.MoveJob(t, readyJob.ID, collected).Status)
+	assert.Equal(t, ready, f.motorist.GetJob(t, readyJob.ID).Status)
+}
+
+func TestMotoristCollectsReadyJobAfterWorkshopClosure(t *testing.T) {
+	f := startFixture(t)
+	job := f.createJob(t, inProgress, ready)
+
+	f.workshop.DeleteAccount(t)
+
+	assert.Equal(t, collected, f.motorist.MoveJob(t, job.ID, collected).Status)
 }

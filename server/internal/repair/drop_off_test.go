@@ -55,17 +55,25 @@ func TestDropOffMustBeWithinNextTwelveMonths(t *testing.T) {
 	}
 }
 
-func TestChangingDropOffTellsOtherPartyOnce(t *testing.T) {
+func TestRepeatedDropOffTellsOtherPartyOnce(t *testing.T) {
 	f := startFixture(t)
 	job := f.createJob(t)
 
 	for range 2 {
 		putDropOff(t, f.motorist, job.ID, buildMarchTime(9, 9, 30)).RequireStatus(t, http.StatusOK)
 	}
-	putDropOff(t, f.workshop, job.ID, nil).RequireStatus(t, http.StatusOK)
 
 	assert.Equal(t, []string{"Drop-off time changed: Mei Lin Tan set the drop-off of SGX1234A for Tue 9 Mar, 9:30 am."},
 		f.listNotificationTexts(t, f.workshop, "drop_off_changed"))
+}
+
+func TestClearedDropOffAsksOtherPartyToArrangeItInChat(t *testing.T) {
+	f := startFixture(t)
+	job := f.createJob(t)
+	putDropOff(t, f.motorist, job.ID, buildMarchTime(9, 9, 30)).RequireStatus(t, http.StatusOK)
+
+	putDropOff(t, f.workshop, job.ID, nil).RequireStatus(t, http.StatusOK)
+
 	assert.Equal(t, []string{"Drop-off time changed: Sin Ming Auto would like to arrange the drop-off of SGX1234A in chat."},
 		f.listNotificationTexts(t, f.motorist, "drop_off_changed"))
 }

@@ -36,6 +36,15 @@ func TestWorkshopCannotReadOtherWorkshopsQuotes(t *testing.T) {
 	assert.Empty(t, listQuotes(t, f.CreateWorkshop(t), f.createQuote(t).RequestID))
 }
 
+func TestPendingQuoteOfWorkshopThatLostApprovalIsHidden(t *testing.T) {
+	f := startFixture(t)
+	quote := f.createQuote(t)
+
+	f.RevokeApproval(t, f.workshop)
+
+	assert.Empty(t, listQuotes(t, f.motorist, quote.RequestID))
+}
+
 func TestInvalidQuoteNamesItsField(t *testing.T) {
 	f := startFixture(t)
 	request := f.motorist.CreateRequest(t)

@@ -48,16 +48,29 @@ func TestAnotherMotoristsRequestIDRevealsNothing(t *testing.T) {
 	response.RequireStatus(t, http.StatusNotFound)
 }
 
-func TestMotoristHasAtMostTenOpenRequests(t *testing.T) {
-	f := startFixture(t)
+// createTenRequests returns the body that it posted.
+func (f fixture) createTenRequests(t *testing.T) fields {
+	t.Helper()
 	body := buildRequestBody(f.motorist.CreateVehicle(t).ID)
 	for range 10 {
 		f.motorist.CreateRequest(t, body)
 	}
+	return body
+}
+
+func TestMotoristHasAtMostTenOpenRequests(t *testing.T) {
+	f := startFixture(t)
+	body := f.createTenRequests(t)
 
 	assertConflict(t, f.motorist.Post(t, "/requests", body), "request_limit")
+}
+
+func TestExpiredRequestsDoNotCountAsOpen(t *testing.T) {
+	f := startFixture(t)
+	body := f.createTenRequests(t)
 
 	f.Clock.Advance(requestLifetime)
+
 	f.motorist.Post(t, "/requests", body).RequireStatus(t, http.StatusCreated)
 }
 

@@ -95,15 +95,27 @@ func TestStaffCannotJoinSecondWorkshop(t *testing.T) {
 	assert.Equal(t, "already_in_workshop", response.RequireError(t, http.StatusConflict).Code)
 }
 
-func TestUnusedInvitationsAreLimitedUntilTheyExpire(t *testing.T) {
-	server := testserver.Start(t)
+func createOwnerWithTwentyCodes(t *testing.T, server *testserver.Server) *testserver.Client {
+	t.Helper()
 	owner := server.CreateWorkshop(t)
 	for range 20 {
 		owner.CreateInvitationCode(t)
 	}
+	return owner
+}
+
+func TestWorkshopHasAtMostTwentyUnusedCodes(t *testing.T) {
+	owner := createOwnerWithTwentyCodes(t, testserver.Start(t))
 
 	owner.Post(t, "/me/workshop/invitations", nil).RequireStatus(t, http.StatusConflict)
+}
+
+func TestExpiredCodesDoNotCountAsUnused(t *testing.T) {
+	server := testserver.Start(t)
+	owner := createOwnerWithTwentyCodes(t, server)
+
 	server.Clock.Advance(48 * time.Hour)
+
 	owner.Post(t, "/me/workshop/invitations", nil).RequireStatus(t, http.StatusCreated)
 }
 

@@ -44,7 +44,7 @@ var expectedResultByPersona = map[string]string{
 	"S8979373D": `{"licenceClass": null, "licenceValidity": null, "vehicles": []}`,
 }
 
-func TestImportFromMockPass(t *testing.T) {
+func TestImportFromMockPassGivesDetailsWithoutIdentityNumber(t *testing.T) {
 	settings := buildSettings(t)
 	settings.IssuerURL = startMockPass(t, createProvider(t, settings))
 	server := testserver.Start(t, func(_ *config.Config, dependencies *app.Dependencies) {

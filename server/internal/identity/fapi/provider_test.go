@@ -31,21 +31,32 @@ func issueIDToken(t *testing.T, provider *Provider, signingKey jose.JSONWebKey, 
 	return token
 }
 
-func TestIDTokenIsVerified(t *testing.T) {
+// verifyIssuedToken verifies an ID token that signingKey signed, against the public part of issuerKey.
+func verifyIssuedToken(t *testing.T, issuerKey, signingKey jose.JSONWebKey, overrides map[string]any) error {
+	t.Helper()
 	provider := createProvider(t, buildSettings(t))
-	issuerKey := generateKey(t, "sig", "ES256")
-	verifyToken := func(signingKey jose.JSONWebKey, overrides map[string]any) error {
-		issuerKeys := jose.JSONWebKeySet{Keys: []jose.JSONWebKey{issuerKey.Public()}}
-		_, err := provider.verifyIDToken(issueIDToken(t, provider, signingKey, overrides), issuerKeys, "nonce")
-		return err
-	}
+	issuerKeys := jose.JSONWebKeySet{Keys: []jose.JSONWebKey{issuerKey.Public()}}
+	_, err := provider.verifyIDToken(issueIDToken(t, provider, signingKey, overrides), issuerKeys, "nonce")
+	return err
+}
 
-	require.NoError(t, verifyToken(issuerKey, nil))
-	assert.Error(t, verifyToken(generateKey(t, "sig", "ES256"), nil), "another signing key")
+func TestValidIDTokenIsAccepted(t *testing.T) {
+	issuerKey := generateKey(t, "sig", "ES256")
+
+	assert.NoError(t, verifyIssuedToken(t, issuerKey, issuerKey, nil))
+}
+
+func TestIDTokenSignedWithAnotherKeyIsRefused(t *testing.T) {
+	assert.Error(t, verifyIssuedToken(t, generateKey(t, "sig", "ES256"), generateKey(t, "sig", "ES256"), nil))
+}
+
+func TestIDTokenWithInvalidClaimIsRefused(t *testing.T) {
+	issuerKey := generateKey(t, "sig", "ES256")
+
 	for _, overrides := range []map[string]any{
 		{"iss": "https://other.test"}, {"aud": "other"}, {"nonce": "other"}, {"sub": ""}, {"exp": nil}, {"exp": time.Now().Add(-time.Hour).Unix()},
 	} {
-		assert.Error(t, verifyToken(issuerKey, overrides), "claims %v", overrides)
+		assert.Error(t, verifyIssuedToken(t, issuerKey, issuerKey, overrides), "claims %v", overrides)
 	}
 }
 
