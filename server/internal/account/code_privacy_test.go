@@ -3,10 +3,7 @@ package account_test
 import (
 	"context"
 	"errors"
-	"log/slog"
 	"net/http"
-	"os"
-	"path/filepath"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -62,21 +59,15 @@ func TestFailedDeliveryAsksForRetry(t *testing.T) {
 }
 
 func TestLogHoldsNoCodeContactOrToken(t *testing.T) {
-	logFile, err := os.Create(filepath.Join(t.TempDir(), "server.log"))
-	require.NoError(t, err)
-	t.Cleanup(func() { _ = logFile.Close() })
-	server := testserver.Start(t, withFailingSMS, func(_ *config.Config, dependencies *app.Dependencies) {
-		dependencies.Logger = slog.New(slog.NewTextHandler(logFile, &slog.HandlerOptions{Level: slog.LevelDebug}))
-	})
+	var log testserver.LogRecorder
+	server := testserver.Start(t, withFailingSMS, log.RecordLog)
 
 	client := server.SignIn(t, emailAddress)
 	postCodeRequest(t, server, phoneNumber).RequireStatus(t, http.StatusServiceUnavailable)
 
-	content, err := os.ReadFile(logFile.Name())
-	require.NoError(t, err)
-	require.Contains(t, string(content), "gateway answered status 502")
+	require.Contains(t, log.String(), "gateway answered status 502")
 	for _, secret := range []string{emailAddress, "91234567", client.Token} {
-		assert.NotContains(t, string(content), secret)
+		assert.NotContains(t, log.String(), secret)
 	}
-	assert.NotRegexp(t, `\b`+server.Codes.GetCode(emailAddress)+`\b`, string(content))
+	assert.NotRegexp(t, `\b`+server.Codes.GetCode(emailAddress)+`\b`, log.String())
 }

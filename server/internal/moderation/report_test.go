@@ -32,6 +32,17 @@ func TestMotoristCannotReportAnotherMotoristsRequest(t *testing.T) {
 	postReport(t, server.CreateMotorist(t), "request", request.ID).RequireStatus(t, http.StatusNotFound)
 }
 
+func TestOnlyThreadsPartiesReportItsMessage(t *testing.T) {
+	server := testserver.Start(t)
+	motorist, workshop := server.CreateMotorist(t), server.CreateWorkshop(t)
+	thread := motorist.OpenThread(t, fields{"workshopId": workshop.WorkshopID()})
+	message := workshop.ConnectSocket(t).SendMessage(t, thread.ID, "Rude message")
+
+	postReport(t, motorist, "message", message.ID).RequireStatus(t, http.StatusCreated)
+	postReport(t, server.CreateMotorist(t), "message", message.ID).RequireStatus(t, http.StatusNotFound)
+	postReport(t, server.CreateWorkshop(t), "message", message.ID).RequireStatus(t, http.StatusNotFound)
+}
+
 func TestReportOfUnknownSubjectIsNotFound(t *testing.T) {
 	motorist := testserver.Start(t).CreateMotorist(t)
 

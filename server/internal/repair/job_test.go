@@ -27,6 +27,17 @@ func postCollection(t *testing.T, client *testserver.Client, jobID uuid.UUID, de
 	return client.Post(t, formatJobPath(jobID)+"/status", testserver.MergeFields(fields{"status": collected}, []fields{details}))
 }
 
+func TestStartTellsMotoristTheEstimate(t *testing.T) {
+	f := startFixture(t)
+	job := f.createJob(t)
+	f.Clock.Set(buildMarchTime(9, 9, 30))
+
+	f.workshop.MoveJob(t, job.ID, inProgress)
+
+	assert.Equal(t, []string{"Work has started on SGX1234A: Sin Ming Auto expects it to be ready by Wed 10 Mar, 9:30 am."},
+		f.listNotificationTexts(t, f.motorist, "job_started"))
+}
+
 func TestMarkingReadyTwiceSendsOnePush(t *testing.T) {
 	f := startFixture(t)
 	job := f.createJob(t, inProgress)

@@ -136,3 +136,11 @@ func TestNewRequestsPushSkipsUnapprovedWorkshop(t *testing.T) {
 
 	assert.Empty(t, f.notifyNewRequests(t))
 }
+
+func TestNewRequestsPushIgnoresMotoristWhoBlockedWorkshop(t *testing.T) {
+	f := startFixture(t)
+	f.motorist.Post(t, "/blocks", fields{"partyId": f.workshop.WorkshopID()}).RequireStatus(t, http.StatusCreated)
+	f.motorist.CreateRequest(t)
+
+	assert.Empty(t, f.notifyNewRequests(t))
+}

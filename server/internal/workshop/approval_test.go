@@ -4,6 +4,7 @@ import (
 	"sync"
 	"testing"
 
+	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
@@ -53,4 +54,14 @@ func TestRestoredApprovalIsNotifiedAgain(t *testing.T) {
 	setApprovalAndSweep(t, server, true)
 
 	assert.Equal(t, 2, countApprovalNotifications(t, server))
+}
+
+func TestApprovalReachesStaffsOpenSocket(t *testing.T) {
+	server := testserver.Start(t)
+	owner := server.CreateUnapprovedWorkshop(t)
+	socket := owner.ConnectSocket(t)
+
+	setApprovalAndSweep(t, server, true)
+
+	assert.Equal(t, owner.WorkshopID(), testserver.WaitForEvent[struct{ ID uuid.UUID }](t, socket, "workshop:updated").ID)
 }
