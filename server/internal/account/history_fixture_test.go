@@ -5,9 +5,11 @@ import (
 	"net/http"
 	"strings"
 	"testing"
+	"time"
 
 	"github.com/stretchr/testify/require"
 
+	"pitkaki/server/internal/calendar"
 	"pitkaki/server/internal/openapi"
 	"pitkaki/server/internal/testserver"
 )
@@ -35,7 +37,8 @@ func createHistory(t *testing.T) *history {
 	h.workshopData = []string{"Ah Seng", *h.workshop.User.Email, "87654321", "workshop text", h.workshop.RegisterPushToken(t)}
 	changeContact(t, server, h.motorist, phoneNumber).RequireStatus(t, http.StatusOK)
 	changeContact(t, server, h.workshop, "+6587654321").RequireStatus(t, http.StatusOK)
-	h.vehicle = h.motorist.CreateVehicle(t, fields{"plate": plate, "roadTaxExpiry": server.Clock.Now().AddDate(0, 0, 7).Format("2006-01-02")})
+	roadTaxExpiry := calendar.ToDate(server.Clock.Now()).AddDate(0, 0, 7)
+	h.vehicle = h.motorist.CreateVehicle(t, fields{"plate": plate, "roadTaxExpiry": roadTaxExpiry.Format(time.DateOnly)})
 	require.NoError(t, server.Reminders.SendReminders(t.Context()))
 
 	h.motorist.Put(t, driverProfilePath, fields{"licenceValidity": "motorist text: licence"}).RequireStatus(t, http.StatusOK)

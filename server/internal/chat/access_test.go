@@ -64,7 +64,7 @@ func TestWorkshopCannotAskAboutAnExpiredRequest(t *testing.T) {
 	chat := createQuestionThread(t)
 	otherWorkshop := chat.server.CreateWorkshop(t)
 
-	chat.server.Clock.Set(time.Now().Add(8 * 24 * time.Hour))
+	chat.server.Clock.Advance(8 * 24 * time.Hour)
 
 	requireRefusal(t, chat.workshop.EmitMessage(t, chat.threadID, "Still there?"), "request_closed")
 	otherWorkshop.Post(t, "/threads", fields{"requestId": chat.requestID}).RequireStatus(t, http.StatusConflict)
