@@ -1,6 +1,6 @@
-import { getButton, getField, getSheet, getText } from '../support/actions';
+import { capture, captureAndCloseSheet, captureWhenShown } from './capture';
+import { getButton, getField, getSheet } from '../support/actions';
 import { createEmail, createMotorist, createWorkshop } from '../support/api';
-import { capture } from '../support/capture';
 import { API_URL } from '../support/environment';
 import { expect, test } from '../support/fixtures';
 import { createMobileNumber, createWrongCode, enterCode, sendCode } from '../support/signIn';
@@ -20,8 +20,7 @@ test('sign-in', async ({ openApp }) => {
   await capture(page, 'account-contact');
   const code = await sendCode(page, createEmail());
   await enterCode(page, createWrongCode(code));
-  await expect(getText(page, /wrong or has expired/)).toBeVisible();
-  await capture(page, 'account-code-error');
+  await captureWhenShown(page, /wrong or has expired/, 'account-code-error');
   await enterCode(page, code.slice(0, 4));
   await capture(page, 'account-code');
   await enterCode(page, code);
@@ -47,6 +46,8 @@ test('motorist account', async ({ openApp }) => {
 
 test('leaving', async ({ openApp }) => {
   const page = await openApp(await createMotorist(), '/account');
+  await getButton(page, 'Sign out of other devices').click();
+  await captureAndCloseSheet(page, 'account-sign-out-others');
   await getButton(page, 'Sign out').click();
   await expect(getButton(page, 'Stay signed in')).toBeInViewport();
   await capture(page, 'account-sign-out');
@@ -68,8 +69,7 @@ test('driver details', async ({ openApp }) => {
   await capture(page, 'account-driver-error');
   await page.unrouteAll();
   await getButton(page, 'Try again').click();
-  await expect(getText(page, 'No driver details')).toBeVisible();
-  await capture(page, 'account-driver-empty');
+  await captureWhenShown(page, 'No driver details', 'account-driver-empty');
   await getButton(page, 'Add details').click();
   await getField(page, 'Licence class').fill('2B, 3');
   await getField(page, 'Validity').fill('Valid until 14 Mar 2031');
@@ -77,6 +77,8 @@ test('driver details', async ({ openApp }) => {
   await getButton(page, 'Save').click();
   await expect(getButton(page, 'Edit details')).toBeVisible();
   await capture(page, 'account-driver');
+  await getButton(page, 'Remove details').click();
+  await captureAndCloseSheet(page, 'account-driver-remove');
 });
 
 test('workshop account', async ({ openApp }) => {
@@ -85,8 +87,7 @@ test('workshop account', async ({ openApp }) => {
   });
   workshop.user = await workshop.put('/me', { displayName: LONG_NAME });
   const page = await openApp(workshop, '/account');
-  await expect(getText(page, /^Owner · Hock Seng/)).toBeVisible();
-  await capture(page, 'account-workshop');
+  await captureWhenShown(page, /^Owner · Hock Seng/, 'account-workshop');
   await getButton(page, 'Data credits').scrollIntoViewIfNeeded();
   await capture(page, 'account-workshop-notifications');
   await getButton(page, 'Delete account').click();

@@ -1,6 +1,6 @@
+import { capture, captureAndCloseSheet, captureWhenShown } from './capture';
 import { getButton, getField, getSheet, getText, openTab, pickPhoto } from '../support/actions';
 import { createJob, createMotorist, createWorkshop } from '../support/api';
-import { capture } from '../support/capture';
 import { createGeneralThread, sendMessages } from '../support/chat';
 import { expect, test } from '../support/fixtures';
 
@@ -9,8 +9,7 @@ const LONG_NAME = 'Ah Seng and Sons Continental Automotive Engineering Pte Ltd';
 test('chat list', async ({ openApp }) => {
   const motorist = await createMotorist();
   const page = await openApp(motorist, '/chats');
-  await expect(getText(page, 'No job chats yet')).toBeVisible();
-  await capture(page, 'chat-list-empty');
+  await captureWhenShown(page, 'No job chats yet', 'chat-list-empty');
 
   const rows = [
     { name: 'Kaki Bukit Auto Care', bodies: ['We can take it on Tuesday morning.'] },
@@ -53,8 +52,7 @@ test('chat thread', async ({ openApp }) => {
   const { requestId } = await createJob(motorist, workshop);
   const thread = await workshop.post('/threads', { requestId });
   const page = await openApp(motorist, `/chats/${thread.id}`);
-  await expect(getText(page, 'No messages yet')).toBeVisible();
-  await capture(page, 'chat-thread-empty');
+  await captureWhenShown(page, 'No messages yet', 'chat-thread-empty');
 
   await sendMessages(motorist, thread.id, 'Does the quote include the discs?');
   await sendMessages(
@@ -64,8 +62,7 @@ test('chat thread', async ({ openApp }) => {
   );
   await sendMessages(motorist, thread.id, 'Can I drop it off at 10 tomorrow?');
   await sendMessages(workshop, thread.id, 'Yes, see you then.');
-  await expect(getText(page, 'Yes, see you then.')).toBeVisible();
-  await capture(page, 'chat-thread');
+  await captureWhenShown(page, 'Yes, see you then.', 'chat-thread');
 
   await page.context().setOffline(true);
   await getField(page, 'Message').fill('Parking at the side gate now');
@@ -86,9 +83,14 @@ test('chat thread', async ({ openApp }) => {
   await expect(getButton(page, 'Open photo').getByRole('img')).toBeVisible();
   await capture(page, 'chat-thread-photo');
 
+  await getText(page, 'Yes, see you then.').click({ delay: 800 });
+  await captureAndCloseSheet(page, 'chat-message-menu');
   await getButton(page, 'More options').click();
-  await expect(getText(page, 'View workshop')).toBeInViewport();
-  await capture(page, 'chat-thread-menu');
+  await captureAndCloseSheet(page, 'chat-thread-menu');
+
+  await motorist.post('/blocks', { partyId: workshop.user.workshopId });
+  await page.reload();
+  await captureWhenShown(page, 'You blocked', 'chat-thread-blocked');
 });
 
 test('chat refusals', async ({ openApp }) => {
@@ -100,10 +102,11 @@ test('chat refusals', async ({ openApp }) => {
   await getButton(page, 'Send').click();
   await expect(getButton(page, 'Retry')).toBeVisible();
   await capture(page, 'chat-thread-failed');
+  await getButton(page, 'Delete').click();
+  await captureAndCloseSheet(page, 'chat-message-delete');
   await getField(page, 'Message').fill('A long message. '.repeat(130));
   await capture(page, 'chat-thread-too-long');
 
   const outsiderPage = await openApp(await createMotorist(), `/chats/${threadId}`);
-  await expect(getText(outsiderPage, /^No longer available$/)).toBeVisible();
-  await capture(outsiderPage, 'chat-thread-unavailable');
+  await captureWhenShown(outsiderPage, /^No longer available$/, 'chat-thread-unavailable');
 });

@@ -1,14 +1,13 @@
 import { randomUUID } from 'node:crypto';
 
+import { capture, captureWhenShown } from './capture';
 import { getButton, getSheet, getText } from '../support/actions';
 import { createMotorist, createWorkshop } from '../support/api';
-import { capture } from '../support/capture';
 import { expect, test } from '../support/fixtures';
 
 test('S.O.S.', async ({ openApp }) => {
   const page = await openApp(null, '/sos');
-  await expect(getText(page, 'Had an accident?')).toBeVisible();
-  await capture(page, 'sos');
+  await captureWhenShown(page, 'Had an accident?', 'sos');
 
   await getButton(page, /^My insurer/).click();
   await expect(getText(page, 'None of these')).toBeInViewport();
@@ -27,20 +26,17 @@ test('S.O.S.', async ({ openApp }) => {
   await capture(page, 'sos-groups');
 
   await getText(page, 'Had an accident?').click();
-  await expect(getText(page, 'Is anyone hurt?')).toBeVisible();
-  await capture(page, 'sos-accident-steps');
+  await captureWhenShown(page, 'Is anyone hurt?', 'sos-accident-steps');
 });
 
 test('Nearby', async ({ openApp }) => {
   const name = 'Sin Ming Continental & Hybrid Motor Engineering 新民汽车 Pte Ltd';
   await createWorkshop({ name, lat: 1.357, lng: 103.838 });
   const page = await openApp(await createMotorist(), '/nearby', { permissions: [] });
-  await expect(getText(page, 'Pick a location on the map')).toBeVisible();
-  await capture(page, 'nearby-picker');
+  await captureWhenShown(page, 'Pick a location on the map', 'nearby-picker');
 
   await getButton(page, 'Use my location').click();
-  await expect(getText(page, "Couldn't get your location")).toBeVisible();
-  await capture(page, 'nearby-picker-denied');
+  await captureWhenShown(page, "Couldn't get your location", 'nearby-picker-denied');
 
   await getButton(page, 'Choose an area').click();
   await getButton(getSheet(page), /^Bishan/).click();
@@ -54,27 +50,22 @@ test('Nearby', async ({ openApp }) => {
   await page.context().setOffline(true);
   await getButton(page, 'Change location').click();
   await page.getByLabel('Map for picking a location').click({ position: { x: 40, y: 40 } });
-  await expect(getText(page, /Couldn't load/)).toBeVisible();
-  await capture(page, 'nearby-repair-offline');
+  await captureWhenShown(page, /Couldn't load/, 'nearby-repair-offline');
 });
 
 test('Articles', async ({ openApp }) => {
   const page = await openApp(await createMotorist(), '/articles');
-  await expect(getText(page, 'How to compare repair quotes')).toBeVisible();
-  await capture(page, 'articles-advice');
+  await captureWhenShown(page, 'How to compare repair quotes', 'articles-advice');
 
   await page.getByRole('tab', { name: 'News' }).click();
-  await expect(getText(page, /1777/).first()).toBeVisible();
-  await capture(page, 'articles-news');
+  await captureWhenShown(page, /1777/, 'articles-news');
 
   await page.getByRole('tab', { name: 'Car advice' }).click();
   await getButton(page, /^Broken down/).click();
-  await expect(getText(page, 'Call for help').first()).toBeVisible();
-  await capture(page, 'article');
+  await captureWhenShown(page, 'Call for help', 'article');
   await getText(page, /^Call for help$/).evaluate((element) => element.scrollIntoView());
   await capture(page, 'article-body');
 
   await page.goto(`/articles/${randomUUID()}`);
-  await expect(getText(page, 'No longer available').first()).toBeVisible();
-  await capture(page, 'article-withdrawn');
+  await captureWhenShown(page, 'No longer available', 'article-withdrawn');
 });

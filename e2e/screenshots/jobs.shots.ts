@@ -2,9 +2,9 @@ import type { Page } from '@playwright/test';
 
 import { addDaysToDate, formatDay, getToday, toInstant } from '@/utils/date';
 
-import { getButton, getField, getSheet, getText } from '../support/actions';
+import { capture, captureWhenShown } from './capture';
+import { getButton, getField, getSheet, openTab } from '../support/actions';
 import { createJob, createMotorist, createWorkshop } from '../support/api';
-import { capture } from '../support/capture';
 import { API_URL } from '../support/environment';
 import { expect, test } from '../support/fixtures';
 import { arrangeJob, confirmSheet, DAILY_HOURS, expectTitle, pickSlot } from '../support/jobs';
@@ -60,8 +60,7 @@ test("a motorist's job", async ({ openApp }) => {
   await getField(page, 'Comment (optional)').fill('Quiet brakes again, and no surprises.');
   await capture(page, 'jobs-rate');
   await getButton(page, 'Send rating').click();
-  await expect(getText(page, /^Your rating$/)).toBeVisible();
-  await capture(page, 'jobs-motorist-collected');
+  await captureWhenShown(page, /^Your rating$/, 'jobs-motorist-collected');
   await captureEnd(page, 'jobs-motorist-collected-end');
 });
 
@@ -88,6 +87,8 @@ test("a workshop's job", async ({ openApp }) => {
   await captureSheet(page, 'Mark ready for collection', 'jobs-workshop-ready-sheet');
   await confirmSheet(page, 'Mark ready');
   await captureSheet(page, 'Mark collected', 'jobs-workshop-collection-sheet');
+  await confirmSheet(page, 'Mark collected');
+  await captureTitled(page, 'Collected', 'jobs-workshop-collected');
 });
 
 test('hard content and cancellation', async ({ openApp }) => {
@@ -125,6 +126,9 @@ test("a workshop's Home and Jobs tab", async ({ openApp }) => {
   const workshop = await createWorkshop({ name: 'Bishan Brake Works', openingHours: DAILY_HOURS });
   const page = await openApp(workshop);
   await captureTitled(page, 'No active jobs', 'jobs-home-empty');
+  await openTab(page, 'Jobs');
+  await captureTitled(page, 'No active jobs', 'jobs-list-empty');
+  await openTab(page, 'Home');
 
   const rows = [
     ['Arjun Nair', 'Mazda', '3', 'battery-and-electrical', 17_000, []],
@@ -158,8 +162,7 @@ test("a workshop's Home and Jobs tab", async ({ openApp }) => {
   await expect(getButton(page, /^Mark collected/)).toBeVisible();
   await capture(page, 'jobs-list-active');
   await page.getByRole('tab', { name: 'Past' }).click();
-  await expect(getText(page, /Nissan Note/)).toBeVisible();
-  await capture(page, 'jobs-list-past');
+  await captureWhenShown(page, /Nissan Note/, 'jobs-list-past');
 });
 
 test('failed loads', async ({ openApp }) => {

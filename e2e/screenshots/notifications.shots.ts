@@ -1,8 +1,8 @@
 import { addDaysToDate, getToday } from '@/utils/date';
 
-import { getButton, getSheet, getText } from '../support/actions';
+import { capture, captureWhenShown } from './capture';
+import { getButton, getSheet } from '../support/actions';
 import { createJob, createMotorist, createWorkshop } from '../support/api';
-import { capture } from '../support/capture';
 import { expect, test } from '../support/fixtures';
 import { startImport } from '../support/identity';
 import { restartWith } from '../support/notifications';
@@ -26,8 +26,7 @@ test('inbox and banner', async ({ openApp }) => {
   await capture(page, 'notifications-inbox');
 
   await restartWith(page, { notificationPermission: 'denied' });
-  await expect(getText(page, 'Turn on notifications in Settings')).toBeVisible();
-  await capture(page, 'notifications-inbox-denied');
+  await captureWhenShown(page, 'Turn on notifications in Settings', 'notifications-inbox-denied');
 
   await getButton(page, 'Back').click();
   await workshop.moveJob(job.id, 'ready');
@@ -37,8 +36,7 @@ test('inbox and banner', async ({ openApp }) => {
 
 test('empty inbox', async ({ openApp }) => {
   const page = await openApp(await createMotorist(), '/notifications');
-  await expect(getText(page, 'No notifications yet')).toBeVisible();
-  await capture(page, 'notifications-inbox-empty');
+  await captureWhenShown(page, 'No notifications yet', 'notifications-inbox-empty');
 });
 
 test('identity import and the permission prompt', async ({ openApp }) => {
@@ -56,6 +54,5 @@ test('identity import and the permission prompt', async ({ openApp }) => {
 
   await getButton(getSheet(page), 'Not now').click();
   await startImport(page, 'Fail');
-  await expect(getText(page, 'Import failed')).toBeVisible();
-  await capture(page, 'identity-failed');
+  await captureWhenShown(page, 'Import failed', 'identity-failed');
 });

@@ -1,12 +1,12 @@
-import { getButton, getField, getSheet, getText } from '../support/actions';
+import { capture, captureWhenShown } from './capture';
+import { getButton, getField, getSheet } from '../support/actions';
 import { createMotorist, createUnapprovedWorkshop, createWorkshop, signIn } from '../support/api';
-import { capture } from '../support/capture';
+import { API_URL } from '../support/environment';
 import { expect, test } from '../support/fixtures';
 
 test('quoting with the sample data', async ({ openApp }) => {
   const page = await openApp(await signIn('workshop@pitkaki.test'), '/requests');
-  await expect(getText(page, 'No quotes yet').first()).toBeVisible();
-  await capture(page, 'quoting-open');
+  await captureWhenShown(page, 'No quotes yet', 'quoting-open');
 
   await page.getByRole('tab', { name: 'My quotes' }).click();
   await expect(getButton(page, /^Withdraw quote/).first()).toBeVisible();
@@ -14,8 +14,7 @@ test('quoting with the sample data', async ({ openApp }) => {
   await getButton(page, /^View /)
     .first()
     .click();
-  await expect(getText(page, 'Your quote')).toBeVisible();
-  await capture(page, 'quoting-request-quoted');
+  await captureWhenShown(page, 'Your quote', 'quoting-request-quoted');
   await getButton(page, 'Withdraw').click();
   await expect(getSheet(page)).toBeVisible();
   await capture(page, 'quoting-withdraw');
@@ -38,34 +37,33 @@ test('the quote form', async ({ openApp }) => {
   await getButton(page, /^Breakdown and warranty/).click();
   await getField(page, 'Parts').fill('100,000');
   await getButton(page, 'Send quote').click();
-  await expect(getText(page, /add up to S\$100,000/)).toBeVisible();
-  await capture(page, 'quoting-form-breakdown');
+  await captureWhenShown(page, /add up to S\$100,000/, 'quoting-form-breakdown');
 });
 
 test('an unapproved workshop, a report and empty lists', async ({ openApp }) => {
   const description = '刹车有异响 😟 and the steering shakes above 80 km/h. '.repeat(20).trim();
   const request = await (await createMotorist()).createRequest({ description });
   const page = await openApp(await createUnapprovedWorkshop(), `/requests/${request.id}`);
-  await expect(getText(page, 'Waiting for approval')).toBeVisible();
-  await capture(page, 'quoting-request-unapproved');
+  await captureWhenShown(page, 'Waiting for approval', 'quoting-request-unapproved');
   await getButton(page, 'Report this request').click();
   await getButton(getSheet(page), 'Send report').click();
-  await expect(getText(page, 'Choose a reason.')).toBeVisible();
-  await capture(page, 'moderation-report');
+  await captureWhenShown(page, 'Choose a reason.', 'moderation-report');
 
   await page.goto('/requests?tab=quotes');
-  await expect(getText(page, /Open a request and send a price/)).toBeVisible();
-  await capture(page, 'quoting-sent-empty');
-  await page.goto('/nowhere');
-  await expect(getText(page, 'This link leads nowhere')).toBeVisible();
-  await capture(page, 'shell-not-found');
+  await captureWhenShown(page, /Open a request and send a price/, 'quoting-sent-empty');
+  await page.goto('/');
+  await captureWhenShown(page, 'No active jobs', 'quoting-home-unapproved');
+  await page.route(`${API_URL}/open-requests*`, (route) =>
+    route.fulfill({ json: { items: [], nextCursor: null } }),
+  );
+  await page.goto('/requests');
+  await captureWhenShown(page, "You're all caught up", 'quoting-open-empty');
 });
 
 test('blocked workshops', async ({ openApp }) => {
   const motorist = await createMotorist();
   const page = await openApp(motorist, '/settings/blocked');
-  await expect(getText(page, "You haven't blocked anyone")).toBeVisible();
-  await capture(page, 'moderation-blocked-empty');
+  await captureWhenShown(page, "You haven't blocked anyone", 'moderation-blocked-empty');
 
   await motorist.post('/blocks', { partyId: (await createWorkshop()).user.workshopId });
   await page.reload();

@@ -1,17 +1,13 @@
-import { addDaysToDate, getToday } from '../../utils/date';
+import { addDaysToDate, getToday } from '@/utils/date';
+
+import { capture, captureAndCloseSheet, captureWhenShown } from './capture';
 import { getButton, getField, getSheet, getText, openTab, pickPhoto } from '../support/actions';
 import { createJob, createMotorist, createWorkshop } from '../support/api';
-import { capture } from '../support/capture';
 import { API_URL } from '../support/environment';
 import { expect, test } from '../support/fixtures';
 import { addQuote, createRatedWorkshop, getQuoteCard, uploadPhoto } from '../support/requests';
 
 const LONG_NAME = 'Ah Huat Brothers Automotive Engineering & Spray Painting Pte';
-
-async function captureWhenShown(page, text: string | RegExp, name: string) {
-  await expect(getText(page, text).first()).toBeVisible();
-  await capture(page, name);
-}
 
 async function createQuotedRequest(motorist) {
   const roadTaxExpiry = addDaysToDate(getToday(), 7);
@@ -58,10 +54,15 @@ test('Post a problem with ten vehicles', async ({ openApp }) => {
   await capture(page, 'post-accident');
   await getField(page, 'Describe the problem').fill('Hit from behind. 后保险杠裂了 😢');
   await getButton(page, 'Add photo').click();
+  await captureWhenShown(page, 'Take a photo', 'post-photo-source');
   await pickPhoto(page);
   await expect(getButton(page, 'View photo 1')).toBeVisible();
   await getText(page, 'can quote for 7 days').scrollIntoViewIfNeeded();
   await capture(page, 'post-photos');
+  await getButton(page, /^Preferred area/).click();
+  await captureAndCloseSheet(page, 'post-area');
+  await getButton(page, 'Back').click();
+  await captureAndCloseSheet(page, 'post-discard');
   await getButton(page, 'Post').click();
   await captureWhenShown(page, 'Your request is live', 'request-no-quotes');
 });
@@ -134,6 +135,9 @@ test('hard content', async ({ openApp }) => {
   const page = await openApp(motorist, `/requests/${id}`);
   await page.getByRole('radio', { name: 'Time' }).click();
   await captureWhenShown(page, LONG_NAME, 'request-hard');
+  await getButton(page, 'View photo 1').click();
+  await captureWhenShown(page, '1 of 2', 'photo-viewer');
+  await getButton(page, 'Close photo').click();
   await getButton(page, 'Compare').click();
   await captureWhenShown(page, 'Valid until', 'compare-hard');
 });

@@ -1,16 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
-import { addDaysToDate, getToday } from '../../utils/date';
-import {
-  getButton,
-  getField,
-  getSheet,
-  getText,
-  restartOffline,
-  waitUntilStored,
-} from '../support/actions';
+import { addDaysToDate, getToday } from '@/utils/date';
+
+import { capture, captureAndCloseSheet, captureWhenShown } from './capture';
+import { getButton, getField, getSheet, restartOffline, waitUntilStored } from '../support/actions';
 import { createJob, createMotorist, createWorkshop } from '../support/api';
-import { capture } from '../support/capture';
 import { API_URL } from '../support/environment';
 import { expect, test } from '../support/fixtures';
 
@@ -60,35 +54,30 @@ async function createOwnerWithHistory() {
 
 test('first vehicle', async ({ openApp }) => {
   const page = await openApp(await createMotorist(), '/vehicles');
-  await expect(getText(page, 'No vehicles yet')).toBeVisible();
-  await capture(page, 'vehicles-list-empty');
+  await captureWhenShown(page, 'No vehicles yet', 'vehicles-list-empty');
 
   await getButton(page, 'Add a vehicle').click();
   await getField(page, 'Plate number').fill('sgx 1234 a');
   await getField(page, 'Year').fill('19');
   await getField(page, 'Mileage').fill('85000.6');
   await getButton(page, 'Save vehicle').click();
-  await expect(getText(page, 'Enter a four-digit year')).toBeVisible();
-  await capture(page, 'vehicles-form-errors');
+  await captureWhenShown(page, 'Enter a four-digit year', 'vehicles-form-errors');
 
   await getField(page, 'Year').clear();
   await getField(page, 'Mileage').clear();
   await getButton(page, 'Save vehicle').click();
   await getButton(page, /^SGX1234A/).click();
-  await expect(getText(page, 'No service history yet')).toBeVisible();
-  await capture(page, 'vehicles-history-empty');
+  await captureWhenShown(page, 'No service history yet', 'vehicles-history-empty');
 
   await getButton(page, 'Add an entry').click();
   await getButton(page, 'Save entry').click();
-  await expect(getText(page, 'Say what was done.')).toBeVisible();
-  await capture(page, 'vehicles-entry-errors');
+  await captureWhenShown(page, 'Say what was done.', 'vehicles-entry-errors');
 });
 
 test('list and form', async ({ openApp }) => {
   const { motorist } = await createOwnerWithHistory();
   const page = await openApp(motorist, '/vehicles');
-  await expect(getText(page, '7 days left')).toBeVisible();
-  await capture(page, 'vehicles-list');
+  await captureWhenShown(page, '7 days left', 'vehicles-list');
 
   await getButton(page, 'Edit SGA4137A').click();
   await getButton(page, 'Delete vehicle').scrollIntoViewIfNeeded();
@@ -113,8 +102,7 @@ test('renewal', async ({ openApp }) => {
 test('history', async ({ openApp }) => {
   const { motorist, path } = await createOwnerWithHistory();
   const page = await openApp(motorist, path);
-  await expect(getText(page, 'Oil and filter')).toBeVisible();
-  await capture(page, 'vehicles-history');
+  await captureWhenShown(page, 'Oil and filter', 'vehicles-history');
 
   await getButton(page, 'Share history').click();
   await expect(getSheet(page)).toBeVisible();
@@ -124,6 +112,9 @@ test('history', async ({ openApp }) => {
   await getButton(page, /Four tyres/).click();
   await expect(getField(page, 'Work done')).toBeVisible();
   await capture(page, 'vehicles-entry');
+
+  await getButton(page, 'Delete entry').click();
+  await captureAndCloseSheet(page, 'vehicles-entry-delete');
 });
 
 test('failed load', async ({ openApp }) => {
@@ -131,14 +122,12 @@ test('failed load', async ({ openApp }) => {
   await page.route(`${API_URL}/vehicles`, (route) => route.fulfill({ status: 500 }));
   await page.addInitScript(() => localStorage.removeItem('persist:cache'));
   await page.reload();
-  await expect(getText(page, "Couldn't load your vehicles")).toBeVisible();
-  await capture(page, 'vehicles-list-error');
+  await captureWhenShown(page, "Couldn't load your vehicles", 'vehicles-list-error');
 });
 
 test('deleted vehicle', async ({ openApp }) => {
   const page = await openApp(await createMotorist(), `/vehicles/${randomUUID()}`);
-  await expect(getText(page, 'No longer available')).toBeVisible();
-  await capture(page, 'vehicles-history-unavailable');
+  await captureWhenShown(page, 'No longer available', 'vehicles-history-unavailable');
 });
 
 test('hard content, offline', async ({ openApp }) => {
@@ -161,10 +150,8 @@ test('hard content, offline', async ({ openApp }) => {
   const page = await openApp(motorist, '/vehicles');
   await waitUntilStored(page, 'cache', 'Engine rebuild');
   await restartOffline(page);
-  await expect(getText(page, 'Mercedes-Benz')).toBeVisible();
-  await capture(page, 'vehicles-list-hard');
+  await captureWhenShown(page, 'Mercedes-Benz', 'vehicles-list-hard');
 
   await getButton(page, /Mercedes-Benz/).click();
-  await expect(getText(page, 'Engine rebuild')).toBeVisible();
-  await capture(page, 'vehicles-history-hard');
+  await captureWhenShown(page, 'Engine rebuild', 'vehicles-history-hard');
 });
