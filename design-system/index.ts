@@ -1,6 +1,7 @@
+export { EqualRow, SplitRow } from './components/AdaptiveRows';
 export { Avatar } from './components/Avatar';
 export { Banner } from './components/Banner';
-export { Button, ButtonRow } from './components/Button';
+export { Button } from './components/Button';
 export { Card } from './components/Card';
 export { Chip, ChipGroup } from './components/Chips';
 export { CODE_LENGTH, CodeField } from './components/CodeField';
@@ -13,6 +14,7 @@ export { type IconName, Icon, IconDisc } from './components/Icon';
 export { IconButton } from './components/IconButton';
 export { PlateChip, StatusDot, StatusPill, Fact } from './components/Labels';
 export { Column, Row, Divider } from './components/Layout';
+export { Logo } from './components/Logo';
 export { RowGroup, ListRow, SwitchRow, ValueRow } from './components/Rows';
 export {
   IsOfflineContext,
@@ -43,8 +45,13 @@ export {
   type PlatformInputs,
   PlatformInputsContext,
 } from './theme/platformInputs';
-export { IsDarkThemeContext, useColors, createStyles, useGutter } from './theme/theme';
+export {
+  IsDarkThemeContext,
+  useColors,
+  createStyles,
+  useGutter,
+  useIsTextLarge,
+} from './theme/theme';
 export type { ColorName, Tone } from './tokens/colors';
 export { spacing, radii, sizes } from './tokens/metrics';
-export { fontFamilies, typography, type TextVariant } from './tokens/typography';
-export { Logo } from './components/Logo';
+export { fontFamilies, typography } from './tokens/typography';

@@ -29,7 +29,7 @@ export function WelcomeScreen() {
     >
       <WelcomeHero />
       <Column gap="xs" style={{ marginTop: spacing.sm }}>
-        <Text variant={headlineVariant} role="heading" maxFontSizeMultiplier={1.4}>
+        <Text variant={headlineVariant} role="heading">
           {'Describe it once.\nCompare real quotes.'}
         </Text>
         <Text color="secondary">Workshops across Singapore quote for your repair. You choose.</Text>

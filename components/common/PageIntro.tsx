@@ -6,7 +6,7 @@ import { Column, spacing, Text } from '@/design-system';
 export function PageIntro({ title, children }: { title: string; children: ReactNode }) {
   return (
     <Column gap="sm" style={{ paddingVertical: spacing.sm }}>
-      <Text variant="title" role="heading" maxFontSizeMultiplier={1.4}>
+      <Text variant="title" role="heading">
         {title}
       </Text>
       <Text color="secondary">{children}</Text>

@@ -7,13 +7,13 @@ import { formatVehicleName } from '@/utils/vehicle';
 export function RepairHeading({ repair, title }: { repair: Job | RepairRequest; title: string }) {
   return (
     <Column gap="sm">
-      <Row>
+      <Row wrap>
         {repair.vehicle.plate ? <PlateChip plate={repair.vehicle.plate} /> : null}
-        <Text fill variant="caption" color="secondary">
+        <Text variant="caption" color="secondary" style={{ flexShrink: 1 }}>
           {joinParts(formatVehicleName(repair.vehicle), repair.categoryName)}
         </Text>
       </Row>
-      <Text variant="title" role="heading" aria-live="polite" maxFontSizeMultiplier={1.4}>
+      <Text variant="title" role="heading" aria-live="polite">
         {title}
       </Text>
     </Column>

@@ -2,8 +2,9 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { toast } from 'sonner-native';
 
+import { PageIntro } from '@/components/common/PageIntro';
 import { useNotificationPrompt } from '@/components/notifications/useNotificationPrompt';
-import { Banner, Button, Column, Header, Screen, Section, Text } from '@/design-system';
+import { Banner, Button, Header, Screen, Section, Text } from '@/design-system';
 import { useAction } from '@/hooks/useAction';
 import type { IdentityResult } from '@/services/api/generated';
 import { useConfirmIdentityImportMutation } from '@/services/api/identity';
@@ -41,12 +42,9 @@ export function ImportConfirmation({ code, result }: { code: string; result: Ide
         <Button label={`Save ${selection}`.trim()} isLoading={save.isRunning} onPress={save.run} />
       }
     >
-      <Column gap="xs">
-        <Text variant="title" role="heading">
-          Check your details
-        </Text>
-        <Text color="secondary">Choose what to save. You can edit it all afterwards.</Text>
-      </Column>
+      <PageIntro title="Check your details">
+        Choose what to save. You can edit it all afterwards.
+      </PageIntro>
       {result.vehicles.length > 0 && (
         <Section title="Vehicles">
           {result.vehicles.map((vehicle) => (

@@ -10,6 +10,7 @@ import {
   Row,
   ScalePressable,
   spacing,
+  SplitRow,
   StatusPill,
   Text,
 } from '@/design-system';
@@ -52,6 +53,9 @@ export function JobCard({ job, action }: JobCardProps) {
 function JobSummary({ job }: { job: Job }) {
   const role = useRole();
   const now = useNow();
+  const price = job.status !== 'cancelled' && (
+    <Text variant="cardTitle">{formatPrice(getTotalCents(job))}</Text>
+  );
   return (
     <>
       <Row wrap justify="space-between">
@@ -59,14 +63,11 @@ function JobSummary({ job }: { job: Job }) {
         <StatusPill {...getJobPill(job, role)} />
       </Row>
       <Column>
-        <Row gap="md" align="flex-start">
-          <Text fill variant="cardTitle" numberOfLines={2}>
+        <SplitRow trailing={price}>
+          <Text variant="cardTitle">
             {joinParts(formatVehicleName(job.vehicle), job.categoryName)}
           </Text>
-          {job.status !== 'cancelled' && (
-            <Text variant="cardTitle">{formatPrice(getTotalCents(job))}</Text>
-          )}
-        </Row>
+        </SplitRow>
         <Text variant="caption" color="secondary">
           {joinParts(getOtherPartyName(job, role), formatNextTime(job, now))}
         </Text>

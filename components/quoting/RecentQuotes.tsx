@@ -43,7 +43,7 @@ export function RecentQuotes({ category, onSelect }: RecentQuotesProps) {
             }}
           >
             <Text variant="label">
-              {joinParts(formatPrice(quote.priceCents), `${quote.estHours} h`)}
+              {joinParts(formatPrice(quote.priceCents), `${quote.estHours}\u00a0h`)}
             </Text>
             <Text variant="caption" color="secondary" numberOfLines={1}>
               {joinParts(quote.request && formatVehicleName(quote.request.vehicle), quote.note)}

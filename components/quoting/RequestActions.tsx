@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 
 import { isAcceptable } from '@/components/common/statuses';
-import { Button, ButtonRow } from '@/design-system';
+import { Button, EqualRow } from '@/design-system';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { useOpenThread } from '@/hooks/useOpenThread';
 import type { RepairRequest } from '@/services/api/generated';
@@ -17,7 +17,7 @@ export function RequestActions({ request }: { request: RepairRequest }) {
 
   return (
     <>
-      <ButtonRow>
+      <EqualRow>
         <Button
           variant="outline"
           icon={hasValidQuote ? 'chatbubble-outline' : undefined}
@@ -33,7 +33,7 @@ export function RequestActions({ request }: { request: RepairRequest }) {
             onPress={() => router.push(`/quote/${request.id}`)}
           />
         )}
-      </ButtonRow>
+      </EqualRow>
       {ownQuote && <WithdrawSheet {...withdrawSheet.sheetProps} quote={ownQuote} />}
     </>
   );

@@ -5,11 +5,11 @@ import { PagedList } from '@/components/common/PagedList';
 import { getQuoteStatus, isAcceptable } from '@/components/common/statuses';
 import {
   Button,
-  ButtonRow,
   Card,
   ChipGroup,
   Column,
   EmptyState,
+  EqualRow,
   Row,
   StatusPill,
   Text,
@@ -59,7 +59,7 @@ function SentQuoteCard({ quote, onWithdraw }: { quote: Quote; onWithdraw: () => 
         </Text>
       </Column>
       {isPending && (
-        <ButtonRow>
+        <EqualRow>
           <Button
             isCompact
             variant="outline"
@@ -74,7 +74,7 @@ function SentQuoteCard({ quote, onWithdraw }: { quote: Quote; onWithdraw: () => 
             accessibilityLabel={`View ${title}`}
             onPress={open}
           />
-        </ButtonRow>
+        </EqualRow>
       )}
     </Card>
   );

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 
-import { Card, Column, PlateChip, Row, StatusPill, Text } from '@/design-system';
+import { Card, PlateChip, Row, SplitRow, StatusPill, Text } from '@/design-system';
 import { useNow } from '@/hooks/useClock';
 import type { RepairRequest } from '@/services/api/generated';
 import { formatDate, formatTimeLeft, toDate } from '@/utils/date';
@@ -24,30 +24,29 @@ export function RequestCard({ request }: { request: RepairRequest }) {
   const { vehicle, job } = request;
   const priceCents = getPriceCents(request);
   const subtitle = getSubtitle(request, useNow());
+  const price = priceCents ? (
+    <>
+      <Text variant="caption" color="secondary">
+        {job ? 'agreed' : 'from'}
+      </Text>
+      <Text variant="cardTitle">{formatPrice(priceCents)}</Text>
+    </>
+  ) : null;
+
   return (
     <Card onPress={() => router.push(job ? `/jobs/${job.id}` : `/requests/${request.id}`)}>
       <Row wrap justify="space-between">
         {vehicle.plate ? <PlateChip plate={vehicle.plate} /> : null}
         <StatusPill {...getRequestStatus(request)} />
       </Row>
-      <Row gap="md" align="flex-end">
-        <Column fill>
-          <Text variant="cardTitle" numberOfLines={2}>
-            {joinParts(formatVehicleName(vehicle), request.categoryName)}
-          </Text>
-          <Text variant="caption" color="secondary" numberOfLines={2}>
-            {subtitle}
-          </Text>
-        </Column>
-        {priceCents ? (
-          <Column align="flex-end">
-            <Text variant="caption" color="secondary">
-              {job ? 'agreed' : 'from'}
-            </Text>
-            <Text variant="cardTitle">{formatPrice(priceCents)}</Text>
-          </Column>
-        ) : null}
-      </Row>
+      <SplitRow align="flex-end" trailing={price}>
+        <Text variant="cardTitle">
+          {joinParts(formatVehicleName(vehicle), request.categoryName)}
+        </Text>
+        <Text variant="caption" color="secondary" numberOfLines={2}>
+          {subtitle}
+        </Text>
+      </SplitRow>
     </Card>
   );
 }

@@ -59,6 +59,7 @@ export function TabNavigator() {
         },
         tabBarAllowFontScaling: false,
         tabBarBadgeStyle: {
+          end: -10,
           fontFamily: typography.tab.fontFamily,
           fontSize: typography.tab.fontSize,
           color: colors.onAccent,

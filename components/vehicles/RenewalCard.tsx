@@ -1,15 +1,6 @@
 import { router } from 'expo-router';
 
-import {
-  Button,
-  ButtonRow,
-  Card,
-  Divider,
-  PlateChip,
-  Row,
-  StatusPill,
-  Text,
-} from '@/design-system';
+import { Button, Card, Divider, EqualRow, PlateChip, Row, StatusPill, Text } from '@/design-system';
 import { formatDate } from '@/utils/date';
 
 import { type DueExpiry, getExpiryStatus } from './expiry';
@@ -43,10 +34,10 @@ export function RenewalCard({ expiry, onRenewed, onNavigate }: RenewalCardProps)
       </Row>
       <Divider />
       <Text variant="captionStrong">Renewed?</Text>
-      <ButtonRow>
+      <EqualRow>
         <RenewButton expiry={expiry} monthCount={6} onRenewed={onRenewed} />
         <RenewButton expiry={expiry} monthCount={12} onRenewed={onRenewed} />
-      </ButtonRow>
+      </EqualRow>
       <Button
         isCompact
         variant="text"

@@ -1,16 +1,18 @@
 import { type UseFormReturn, useWatch } from 'react-hook-form';
 
 import { FormTextField } from '@/components/forms/FormFields';
-import { Column, Row } from '@/design-system';
+import { EqualRow } from '@/design-system';
 import { getCheckLetterHint } from '@/utils/plate';
 
 import type { ParsedVehicle, VehicleFormValues } from './vehicleSchema';
 
 interface VehicleFieldsProps {
   form: UseFormReturn<VehicleFormValues, unknown, ParsedVehicle>;
+  /** Shown under the plate, unless its check letter looks wrong. */
+  plateHint?: string;
 }
 
-export function VehicleFields({ form }: VehicleFieldsProps) {
+export function VehicleFields({ form, plateHint }: VehicleFieldsProps) {
   const { control } = form;
   const plate = useWatch({ control, name: 'plate' });
 
@@ -36,7 +38,7 @@ export function VehicleFields({ form }: VehicleFieldsProps) {
         label="Plate number"
         placeholder="SGA4137A"
         autoCapitalize="characters"
-        hint={getCheckLetterHint(plate) ?? 'The plate is enough. You can add the rest later.'}
+        hint={getCheckLetterHint(plate) ?? plateHint}
       />
       <FormTextField
         {...getFieldProps('make', 'model')}
@@ -50,24 +52,20 @@ export function VehicleFields({ form }: VehicleFieldsProps) {
         placeholder="e.g. Corolla"
         autoCapitalize="words"
       />
-      <Row gap="md" align="flex-start">
-        <Column fill>
-          <FormTextField
-            {...getFieldProps('year', 'mileageKm')}
-            label="Year"
-            placeholder="e.g. 2019"
-            inputMode="numeric"
-          />
-        </Column>
-        <Column fill>
-          <FormTextField
-            {...getFieldProps('mileageKm')}
-            label="Mileage"
-            suffix="km"
-            inputMode="numeric"
-          />
-        </Column>
-      </Row>
+      <EqualRow>
+        <FormTextField
+          {...getFieldProps('year', 'mileageKm')}
+          label="Year"
+          placeholder="e.g. 2019"
+          inputMode="numeric"
+        />
+        <FormTextField
+          {...getFieldProps('mileageKm')}
+          label="Mileage"
+          suffix="km"
+          inputMode="numeric"
+        />
+      </EqualRow>
     </>
   );
 }

@@ -48,7 +48,10 @@ export function VehicleForm({ title, vehicle, onSave }: VehicleFormProps) {
       header={<Header title={title} />}
       footer={<Button label="Save vehicle" isLoading={isSubmitting} onPress={submit} />}
     >
-      <VehicleFields form={form} />
+      <VehicleFields
+        form={form}
+        plateHint={vehicle ? undefined : 'The plate is enough. You can add the rest later.'}
+      />
       {EXPIRY_KINDS.map((kind) => (
         <ExpiryFields key={kind.dateField} control={control} kind={kind} />
       ))}

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { JOB_STATUSES } from '@/components/common/statuses';
 import { ACTIVE_STATUSES, listPendingChangeOrders } from '@/components/jobs/jobState';
@@ -15,6 +15,7 @@ import {
   spacing,
   StatusDot,
   Text,
+  useIsTextLarge,
 } from '@/design-system';
 import type { Job, JobStatus } from '@/services/api/generated';
 import { formatPrice } from '@/utils/price';
@@ -22,7 +23,6 @@ import { formatCount } from '@/utils/text';
 import { formatVehicleName } from '@/utils/vehicle';
 
 const MAX_TILE_COUNT = 4;
-const SINGLE_COLUMN_FONT_SCALE = 1.3;
 
 export function JobsByStage({ jobs }: { jobs: Job[] }) {
   return ACTIVE_STATUSES.map((status) => (
@@ -51,7 +51,7 @@ function Stage({ status, jobs }: { status: JobStatus; jobs: Job[] }) {
           <Icon name="chevron-forward" size={16} color="secondary" />
         </Row>
       </ScalePressable>
-      <Row wrap gap="none" align="stretch" justify="space-between" style={styles.grid}>
+      <Row wrap align="stretch">
         {jobs.slice(0, MAX_TILE_COUNT).map((job) => (
           <JobTile key={job.id} job={job} />
         ))}
@@ -61,19 +61,21 @@ function Stage({ status, jobs }: { status: JobStatus; jobs: Job[] }) {
 }
 
 function JobTile({ job }: { job: Job }) {
-  const width = useWindowDimensions().fontScale > SINGLE_COLUMN_FONT_SCALE ? '100%' : '48.8%';
+  const flexBasis = useIsTextLarge() ? '100%' : '45%';
   const pendingApproval = PENDING_APPROVAL_LABELS.workshop;
   return (
-    <Card onPress={() => router.push(`/jobs/${job.id}`)} style={[styles.tile, { width }]}>
+    <Card onPress={() => router.push(`/jobs/${job.id}`)} style={[styles.tile, { flexBasis }]}>
       <Row>{job.vehicle.plate ? <PlateChip plate={job.vehicle.plate} /> : null}</Row>
       <Column>
         <Text variant="label" numberOfLines={2}>
           {formatVehicleName(job.vehicle)}
         </Text>
-        <Text variant="caption" color="secondary">
-          {job.categoryName}
-        </Text>
-        <Text variant="captionStrong">{formatPrice(job.agreedTotalCents)}</Text>
+        <Row wrap justify="space-between" style={styles.facts}>
+          <Text variant="caption" color="secondary" style={styles.category}>
+            {job.categoryName}
+          </Text>
+          <Text variant="captionStrong">{formatPrice(job.agreedTotalCents)}</Text>
+        </Row>
         {listPendingChangeOrders(job).length > 0 && (
           <Text variant="captionStrong" color={pendingApproval.tone}>
             {pendingApproval.label}
@@ -86,6 +88,7 @@ function JobTile({ job }: { job: Job }) {
 
 const styles = StyleSheet.create({
   heading: { minHeight: sizes.touchTarget },
-  grid: { rowGap: spacing.sm },
-  tile: { paddingHorizontal: spacing.md },
+  facts: { rowGap: 0 },
+  category: { flexShrink: 1 },
+  tile: { flexGrow: 1, paddingHorizontal: spacing.md },
 });

@@ -19,6 +19,7 @@ export function CheckboxChips<Id extends string | number>(props: CheckboxChipsPr
           key={id}
           role="checkbox"
           label={name}
+          icon={value.includes(id) ? 'checkmark' : 'add'}
           isSelected={value.includes(id)}
           onPress={() => onChange(toggleValues(value, [id]))}
         />

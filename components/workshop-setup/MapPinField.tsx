@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useController } from 'react-hook-form';
 
 import { AreaSheet } from '@/components/common/AreaSheet';
-import { Button, ButtonRow, Column, Field } from '@/design-system';
+import { Button, Column, EqualRow, Field } from '@/design-system';
 import { useAction } from '@/hooks/useAction';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { useExternalApps } from '@/hooks/useExternalApps';
@@ -62,7 +62,7 @@ export function MapPinField({ control }: { control: WorkshopFormControl }) {
           }
         />
       </Field>
-      <ButtonRow>
+      <EqualRow>
         <Button
           isCompact
           variant="outline"
@@ -71,7 +71,7 @@ export function MapPinField({ control }: { control: WorkshopFormControl }) {
           onPress={locate.run}
         />
         <Button isCompact variant="outline" label="Pick an area" onPress={areaSheet.open} />
-      </ButtonRow>
+      </EqualRow>
       <AreaSheet
         {...areaSheet.sheetProps}
         onSelect={(area) => {

@@ -1,4 +1,4 @@
-import { Button, ButtonRow } from '@/design-system';
+import { Button, EqualRow } from '@/design-system';
 import { useExternalApps } from '@/hooks/useExternalApps';
 import { useOpenThread } from '@/hooks/useOpenThread';
 import type { Workshop } from '@/services/api/generated';
@@ -7,7 +7,7 @@ export function ContactButtons({ workshop: { id, phone } }: { workshop: Workshop
   const { callNumber } = useExternalApps();
   const openThread = useOpenThread();
   return (
-    <ButtonRow>
+    <EqualRow>
       {phone !== null && (
         <Button
           variant="outline"
@@ -22,6 +22,6 @@ export function ContactButtons({ workshop: { id, phone } }: { workshop: Workshop
         isLoading={openThread.isRunning}
         onPress={() => openThread.run({ workshopId: id })}
       />
-    </ButtonRow>
+    </EqualRow>
   );
 }

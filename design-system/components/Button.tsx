@@ -1,16 +1,13 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { Children, type ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { Icon, type IconName } from './Icon';
-import { Column, Row } from './Layout';
+import { Row } from './Layout';
 import { Text } from './Text';
 import { ScalePressable } from '../motion/ScalePressable';
 import { createStyles, useColors } from '../theme/theme';
 import type { ColorName } from '../tokens/colors';
 import { radii, sizes, spacing } from '../tokens/metrics';
-
-const STACKED_FONT_SCALE = 1.3;
 
 const LABEL_COLORS = {
   primary: 'onAccent',
@@ -65,18 +62,6 @@ export function Button(props: ButtonProps) {
         <ActivityIndicator aria-hidden color={colors[labelColor]} style={StyleSheet.absoluteFill} />
       )}
     </ScalePressable>
-  );
-}
-
-/** Sets buttons side by side at equal width, or stacks them when text is large. */
-export function ButtonRow({ children }: { children: ReactNode }) {
-  if (useWindowDimensions().fontScale > STACKED_FONT_SCALE) {
-    return <Column gap="sm">{children}</Column>;
-  }
-  return (
-    <Row gap="md">
-      {Children.map(children, (child) => child && <View style={{ flex: 1 }}>{child}</View>)}
-    </Row>
   );
 }
 

@@ -25,9 +25,16 @@ interface ChipProps {
   icon?: IconName;
 }
 
+const SELECTIONS = {
+  single: { color: 'inverse', style: 'solid' },
+  multiple: { color: 'brand', style: 'tinted' },
+} as const;
+
 export function Chip({ label, onPress, role = 'button', isSelected = false, icon }: ChipProps) {
   const styles = useStyles();
-  const color = isSelected ? 'inverse' : 'text';
+  // Many checkboxes can be selected at once, so they take a lighter fill than the one chosen radio.
+  const selection = SELECTIONS[role === 'checkbox' ? 'multiple' : 'single'];
+  const color = isSelected ? selection.color : 'text';
   return (
     <ScalePressable
       role={role}
@@ -36,7 +43,11 @@ export function Chip({ label, onPress, role = 'button', isSelected = false, icon
         playSelectionHaptic();
         onPress();
       }}
-      style={[styles.chip, isSelected && styles.selected]}
+      style={[
+        styles.chip,
+        role === 'button' && styles.raised,
+        isSelected && styles[selection.style],
+      ]}
     >
       {icon && <Icon name={icon} size={18} color={color} />}
       <Text variant="label" color={color} style={styles.label}>
@@ -92,6 +103,8 @@ const useStyles = createStyles((colors) => ({
     borderColor: colors.hairline,
     backgroundColor: colors.card,
   },
-  selected: { backgroundColor: colors.text, borderColor: colors.text },
+  raised: { backgroundColor: colors.raised },
+  solid: { backgroundColor: colors.text, borderColor: colors.text },
+  tinted: { backgroundColor: colors.brandFill, borderColor: colors.brandFill },
   label: { fontSize: 14, flexShrink: 1 },
 }));

@@ -37,8 +37,8 @@ export function FieldError({ message }: { message: string | undefined }) {
 export function Field(props: FieldProps & { counter?: string; children: ReactNode }) {
   return (
     <Column style={{ gap: 6 }}>
-      <Row>
-        <Text fill variant="captionStrong">
+      <Row wrap justify="space-between" style={{ rowGap: 0 }}>
+        <Text variant="captionStrong" style={{ flexShrink: 1 }}>
           {props.label}
         </Text>
         {props.counter ? (

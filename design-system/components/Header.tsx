@@ -55,7 +55,7 @@ export function TabHeader({ title, overline, action }: TabHeaderProps) {
     <Row style={{ minHeight: sizes.touchTarget }}>
       <Column fill>
         {overline ? (
-          <Text variant="caption" color="secondary" numberOfLines={1}>
+          <Text variant="caption" color="secondary" numberOfLines={1} maxFontSizeMultiplier={1.4}>
             {overline}
           </Text>
         ) : null}

@@ -8,7 +8,7 @@ import { Text } from './Text';
 import { playSelectionHaptic } from '../motion/haptics';
 import { ScalePressable } from '../motion/ScalePressable';
 import { PlatformInputsContext } from '../theme/platformInputs';
-import { useColors } from '../theme/theme';
+import { useColors, useIsTextLarge } from '../theme/theme';
 import { spacing } from '../tokens/metrics';
 
 /** A card whose children are separated by hairlines. */
@@ -40,10 +40,13 @@ interface ListRowProps {
 
 export function ListRow(props: ListRowProps) {
   const { title, subtitle, icon, isDestructive, onPress } = props;
+  const leading =
+    props.leading ?? (icon && <IconDisc name={icon} tone={isDestructive ? 'error' : 'neutral'} />);
+  // Large text needs the width that the decoration takes.
+  const showsLeading = !useIsTextLarge();
   const content = (
     <Row gap="md" style={styles.row}>
-      {props.leading ??
-        (icon && <IconDisc name={icon} tone={isDestructive ? 'error' : 'neutral'} />)}
+      {showsLeading && leading}
       <Column fill>
         <Text variant="label" color={isDestructive ? 'error' : 'text'}>
           {title}
@@ -70,23 +73,33 @@ interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'icon
   onChange: (value: boolean) => void;
 }
 
+/** The whole row is the control, since the system's switch is smaller than a touch target. */
 export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps) {
   const colors = useColors();
   const { Switch } = use(PlatformInputsContext);
-  const control = (
-    <Switch
-      aria-label={rowProps.title}
-      value={value}
-      onValueChange={(nextValue) => {
-        playSelectionHaptic();
-        onChange(nextValue);
-      }}
-      hitSlop={spacing.md}
-      trackColor={{ false: colors.placeholder, true: colors.primaryStart }}
-      thumbColor={colors.onAccent}
-    />
+  const indicator = (
+    <Column aria-hidden style={styles.indicator}>
+      <Switch
+        value={value}
+        trackColor={{ false: colors.placeholder, true: colors.primaryStart }}
+        thumbColor={colors.onAccent}
+      />
+    </Column>
   );
-  return <ListRow {...rowProps} trailing={control} />;
+  return (
+    <ScalePressable
+      role="switch"
+      aria-label={rowProps.title}
+      accessibilityHint={rowProps.subtitle ?? undefined}
+      aria-checked={value}
+      onPress={() => {
+        playSelectionHaptic();
+        onChange(!value);
+      }}
+    >
+      <ListRow {...rowProps} trailing={indicator} />
+    </ScalePressable>
+  );
 }
 
 interface ValueRowProps {
@@ -112,5 +125,6 @@ export function ValueRow({ label, value, isTotal }: ValueRowProps) {
 const styles = StyleSheet.create({
   group: { paddingVertical: 0 },
   row: { minHeight: 56, paddingVertical: spacing.md },
+  indicator: { pointerEvents: 'none' },
   value: { maxWidth: '65%' },
 });

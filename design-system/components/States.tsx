@@ -57,5 +57,5 @@ export function ErrorState({ title, message, onRetry }: ErrorStateProps) {
 const styles = StyleSheet.create({
   card: { alignItems: 'center', paddingVertical: spacing.xxl, paddingHorizontal: spacing.xl },
   title: { marginTop: spacing.sm },
-  action: { marginTop: spacing.md, minWidth: 160 },
+  action: { marginTop: spacing.md, minWidth: 200 },
 });

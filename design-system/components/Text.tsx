@@ -4,6 +4,14 @@ import { useColors } from '../theme/theme';
 import type { ColorName } from '../tokens/colors';
 import { type TextVariant, typography } from '../tokens/typography';
 
+/** Large type grows less with the phone's text size than body text, as the system's own does. */
+const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  title: 1.4,
+  heading: 1.5,
+  subheading: 1.7,
+  cardTitle: 1.8,
+};
+
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: ColorName;
@@ -16,8 +24,8 @@ export function Text({ variant = 'body', color = 'text', align, fill, style, ...
   const colors = useColors();
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
       {...rest}
+      maxFontSizeMultiplier={rest.maxFontSizeMultiplier ?? MAX_FONT_SCALES[variant] ?? 2}
       style={[
         typography[variant],
         { color: colors[color], textAlign: align },

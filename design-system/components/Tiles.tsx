@@ -34,7 +34,12 @@ interface StatTileProps {
 export function StatTile({ value, label, isCompact, onPress }: StatTileProps) {
   return (
     <Card onPress={onPress} accessibilityLabel={`${label}: ${value}`} gap="xs" style={styles.tile}>
-      <Text variant={isCompact ? 'subheading' : 'heading'} numberOfLines={1} adjustsFontSizeToFit>
+      <Text
+        variant={isCompact ? 'subheading' : 'heading'}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={1.3}
+      >
         {value}
       </Text>
       <Text variant="caption" color="secondary" maxFontSizeMultiplier={1.4}>

@@ -4,6 +4,7 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import { type Colors, darkColors, lightColors } from '../tokens/colors';
 
 const NARROW_SCREEN_WIDTH = 375;
+const LARGE_FONT_SCALE = 1.3;
 
 /** Provided once, so that each styled component does not subscribe to the system setting itself. */
 export const IsDarkThemeContext = createContext(false);
@@ -26,4 +27,9 @@ export function createStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
 /** Returns the horizontal margin of a screen's content. */
 export function useGutter(): number {
   return useWindowDimensions().width < NARROW_SCREEN_WIDTH ? 16 : 20;
+}
+
+/** Returns whether the phone's text size is too large for side-by-side layouts. */
+export function useIsTextLarge(): boolean {
+  return useWindowDimensions().fontScale > LARGE_FONT_SCALE;
 }

@@ -1,7 +1,7 @@
 import { Switch as BrowserSwitch, type SwitchProps } from 'react-native';
 
-/** In a browser the thumb of a switch that is on has a colour prop of its own. */
+/** A browser's switch has its own colour prop for the on state, and would take focus from its row. */
 export function Switch(props: SwitchProps) {
-  const browserProps = { activeThumbColor: props.thumbColor };
+  const browserProps = { activeThumbColor: props.thumbColor, inert: true };
   return <BrowserSwitch {...props} {...browserProps} />;
 }

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 
-import { Button, ButtonRow } from '@/design-system';
+import { Button, EqualRow } from '@/design-system';
 import { useExternalApps } from '@/hooks/useExternalApps';
 import { useOpenThread } from '@/hooks/useOpenThread';
 import type { Job } from '@/services/api/generated';
@@ -23,7 +23,7 @@ export function MotoristFooter({ job }: { job: Job }) {
     );
   }
   return (
-    <ButtonRow>
+    <EqualRow>
       <Button
         variant="outline"
         icon="navigate-outline"
@@ -37,6 +37,6 @@ export function MotoristFooter({ job }: { job: Job }) {
         isLoading={openThread.isRunning}
         onPress={() => openThread.run({ workshopId: job.workshopId, requestId: job.requestId })}
       />
-    </ButtonRow>
+    </EqualRow>
   );
 }

@@ -1,5 +1,5 @@
 import { PhotoGrid } from '@/components/photos/PhotoGrid';
-import { ButtonRow, Card, Column, Row, StatusPill, Text } from '@/design-system';
+import { Card, Column, EqualRow, Row, StatusPill, Text } from '@/design-system';
 import { useRole } from '@/hooks/useUser';
 import type { ChangeOrder, Job } from '@/services/api/generated';
 import {
@@ -46,7 +46,7 @@ function PendingCard({ job, changeOrder }: { job: Job; changeOrder: ChangeOrder 
       </Column>
       {photoUrl !== null && <PhotoGrid uris={[photoUrl]} />}
       {role === 'motorist' ? (
-        <ButtonRow>
+        <EqualRow>
           <AnswerButton
             label="Decline"
             title="Decline this extra work?"
@@ -62,7 +62,7 @@ function PendingCard({ job, changeOrder }: { job: Job; changeOrder: ChangeOrder 
             description={description}
             sendAnswer={() => approveChangeOrder({ id }).unwrap()}
           />
-        </ButtonRow>
+        </EqualRow>
       ) : (
         <AnswerButton
           label="Withdraw"

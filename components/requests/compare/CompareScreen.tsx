@@ -57,7 +57,7 @@ function Comparison({ request, criterion }: { request: RepairRequest; criterion:
   }
 
   const footer = pair && (
-    <Row gap="md" align="stretch">
+    <Row gap="md">
       {pair.map((quote) => (
         <Column key={quote.id} fill>
           <Button

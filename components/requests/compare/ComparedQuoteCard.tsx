@@ -17,13 +17,22 @@ export function ComparedQuoteCard({ quote, savingCents, onChange }: ComparedQuot
   return (
     <Card accessibilityLabel={`Quote from ${quote.workshop.name}`} style={{ flex: 1 }}>
       <Column style={{ flexGrow: 1 }}>
-        <WorkshopLink workshop={quote.workshop} variant="button" />
+        <WorkshopLink workshop={quote.workshop} isCompact />
       </Column>
       <Column>
-        <Text variant="subheading" numberOfLines={1} adjustsFontSizeToFit>
+        <Text
+          variant="subheading"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          maxFontSizeMultiplier={1.2}
+        >
           {formatPrice(quote.priceCents)}
         </Text>
-        <Text variant="captionStrong" color={isCheaper ? 'success' : 'secondary'}>
+        <Text
+          variant="captionStrong"
+          color={isCheaper ? 'success' : 'secondary'}
+          maxFontSizeMultiplier={1.4}
+        >
           {savingCents === 0 ? 'Same price' : difference}
         </Text>
       </Column>

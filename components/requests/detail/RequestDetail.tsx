@@ -4,20 +4,15 @@ import { useRef, useState } from 'react';
 import { View } from 'react-native';
 
 import { QueryContent } from '@/components/common/QueryContent';
-import { isAcceptable } from '@/components/common/statuses';
 import {
   Button,
   CardsSkeleton,
-  Chip,
-  ChipGroup,
   Column,
   EmptyState,
   FadeInView,
   Header,
-  Row,
   ScreenFooter,
   ScreenFrame,
-  SectionLabel,
   spacing,
   useContentPadding,
   useInitialIds,
@@ -26,21 +21,14 @@ import {
 import { useOpenThread } from '@/hooks/useOpenThread';
 import type { Quote, RepairRequest } from '@/services/api/generated';
 
-import { DistanceSource } from '../quotes/DistanceSource';
 import { QuoteCard } from '../quotes/QuoteCard';
 import { type Criterion, type RankedQuote, sortQuotes } from '../quotes/ranking';
 import { useAcceptSheet } from '../quotes/useAcceptSheet';
 import { useRankedQuotes } from '../quotes/useRankedQuotes';
 import { isClosed } from '../requestStatus';
+import { QuoteControls } from './QuoteControls';
 import { RequestMenu } from './RequestMenu';
 import { RequestSummary } from './RequestSummary';
-
-const SORT_OPTIONS = [
-  { value: 'price', label: 'Price' },
-  { value: 'rating', label: 'Rating' },
-  { value: 'distance', label: 'Distance' },
-  { value: 'time', label: 'Time' },
-] as const;
 
 interface RequestDetailProps {
   request: RepairRequest;
@@ -48,7 +36,8 @@ interface RequestDetailProps {
 }
 
 export function RequestDetail({ request, refetchRequest }: RequestDetailProps) {
-  const { query, quotes, origin, locateAction } = useRankedQuotes(request);
+  const ranking = useRankedQuotes(request);
+  const { query, quotes } = ranking;
   const initialIds = useInitialIds(quotes);
   const [criterion, setCriterion] = useState<Criterion>('price');
   const [chatQuoteId, setChatQuoteId] = useState<string>();
@@ -58,7 +47,6 @@ export function RequestDetail({ request, refetchRequest }: RequestDetailProps) {
   const openThread = useOpenThread();
   const acceptSheet = useAcceptSheet(request, () => listRef.current?.scrollToTop());
   const isOpen = request.status === 'open';
-  const canCompare = quotes.filter(isAcceptable).length > 1;
 
   function openChat({ id, workshopId }: Quote) {
     setChatQuoteId(id);
@@ -69,31 +57,12 @@ export function RequestDetail({ request, refetchRequest }: RequestDetailProps) {
     <Column gap="md" style={{ paddingBottom: spacing.md }}>
       <RequestSummary request={request} />
       {quotes.length > 0 && (
-        <Column gap={isOpen ? 'md' : 'none'}>
-          {!isOpen && <SectionLabel>Quotes</SectionLabel>}
-          {canCompare && (
-            <ChipGroup
-              label="Sort by"
-              options={SORT_OPTIONS}
-              value={criterion}
-              onChange={setCriterion}
-            />
-          )}
-          {(isOpen || origin.position) && (
-            <Row>
-              <Column fill>
-                <DistanceSource origin={origin} locateAction={isOpen ? locateAction : undefined} />
-              </Column>
-              {canCompare && (
-                <Chip
-                  icon="git-compare-outline"
-                  label="Compare"
-                  onPress={() => router.push(`/compare/${request.id}?sort=${criterion}`)}
-                />
-              )}
-            </Row>
-          )}
-        </Column>
+        <QuoteControls
+          request={request}
+          ranking={ranking}
+          criterion={criterion}
+          onCriterionChange={setCriterion}
+        />
       )}
     </Column>
   );

@@ -17,7 +17,7 @@ import type { CatalogEntry } from '@/services/api/generated';
 
 const LABEL = "What's it about?";
 /** Below this width at normal text size, the longest word does not fit a third of the screen. */
-const MIN_THREE_COLUMN_WIDTH = 350;
+const MIN_THREE_COLUMN_WIDTH = 360;
 const LABEL_LINE_HEIGHT = 17;
 
 interface CategoryFieldProps {
@@ -72,7 +72,7 @@ const useStyles = createStyles((colors) => ({
   tile: {
     flexGrow: 1,
     gap: 2,
-    paddingHorizontal: spacing.xs,
+    paddingHorizontal: 6,
     paddingTop: spacing.md,
     paddingBottom: 6,
     alignItems: 'center',

@@ -1,7 +1,7 @@
 import { type UseFormReturn, useWatch } from 'react-hook-form';
 
 import { FormTextField } from '@/components/forms/FormFields';
-import { ChipGroup, Column, Field, Row } from '@/design-system';
+import { ChipGroup, Column, EqualRow, Field } from '@/design-system';
 import type { Vehicle } from '@/services/api/generated';
 import { getCheckLetterHint } from '@/utils/plate';
 import { joinParts } from '@/utils/text';
@@ -65,30 +65,26 @@ export function PostVehicleFields({ form, vehicles, firstVehicleId }: PostVehicl
         />
       )}
       {needsVehicleDetails(vehicle) && (
-        <Row gap="md" align="flex-start">
-          <Column fill>
-            <FormTextField
-              {...NAME_INPUT_PROPS}
-              control={control}
-              name="make"
-              label="Make"
-              placeholder="e.g. Toyota"
-              enterKeyHint="next"
-              submitBehavior="submit"
-              onSubmitEditing={() => form.setFocus('model')}
-            />
-          </Column>
-          <Column fill>
-            <FormTextField
-              {...NAME_INPUT_PROPS}
-              control={control}
-              name="model"
-              label="Model"
-              placeholder="e.g. Corolla"
-              enterKeyHint="done"
-            />
-          </Column>
-        </Row>
+        <EqualRow>
+          <FormTextField
+            {...NAME_INPUT_PROPS}
+            control={control}
+            name="make"
+            label="Make"
+            placeholder="e.g. Toyota"
+            enterKeyHint="next"
+            submitBehavior="submit"
+            onSubmitEditing={() => form.setFocus('model')}
+          />
+          <FormTextField
+            {...NAME_INPUT_PROPS}
+            control={control}
+            name="model"
+            label="Model"
+            placeholder="e.g. Corolla"
+            enterKeyHint="done"
+          />
+        </EqualRow>
       )}
     </Column>
   );

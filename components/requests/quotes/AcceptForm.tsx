@@ -12,6 +12,7 @@ import {
   Row,
   Skeleton,
   SkeletonBlock,
+  SplitRow,
   Text,
 } from '@/design-system';
 import { useAction } from '@/hooks/useAction';
@@ -65,15 +66,12 @@ export function AcceptForm({ quote, request, onClose, onAccepted }: AcceptFormPr
 
   return (
     <>
-      <Row gap="md" align="flex-start">
-        <Column fill>
-          <Text variant="cardTitle">{quote.workshop.name}</Text>
-          <Text variant="caption" color="secondary">
-            {joinParts(formatCount(quote.estHours, 'hour'), quote.workshop.address)}
-          </Text>
-        </Column>
-        <Text variant="heading">{formatPrice(quote.priceCents)}</Text>
-      </Row>
+      <SplitRow trailing={<Text variant="heading">{formatPrice(quote.priceCents)}</Text>}>
+        <Text variant="cardTitle">{quote.workshop.name}</Text>
+        <Text variant="caption" color="secondary">
+          {joinParts(formatCount(quote.estHours, 'hour'), quote.workshop.address)}
+        </Text>
+      </SplitRow>
       <Divider />
       <QueryContent query={workshopQuery} subject="drop-off times" skeleton={<PickerSkeleton />}>
         {({ openingHours }) => (

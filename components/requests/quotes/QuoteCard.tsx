@@ -1,5 +1,15 @@
 import { getQuoteStatus, isAcceptable, PARTS_GRADE_LABELS } from '@/components/common/statuses';
-import { Button, ButtonRow, Card, Column, Fact, Row, StatusPill, Text } from '@/design-system';
+import {
+  Button,
+  Card,
+  Column,
+  EqualRow,
+  Fact,
+  Row,
+  SplitRow,
+  StatusPill,
+  Text,
+} from '@/design-system';
 import { formatDate } from '@/utils/date';
 import { formatDistance } from '@/utils/distance';
 import { formatPrice } from '@/utils/price';
@@ -19,24 +29,25 @@ export function QuoteCard({ quote, isOpeningChat, onChat, onAccept }: QuoteCardP
   const { workshop } = quote;
   const canAccept = isAcceptable(quote);
   const isCurrent = canAccept || quote.status === 'accepted';
+
+  const price = (
+    <>
+      <Text variant="subheading" color={isCurrent ? 'text' : 'secondary'}>
+        {formatPrice(quote.priceCents)}
+      </Text>
+      {quote.mark && (
+        <Text variant="captionStrong" color="success">
+          {MARK_LABELS[quote.mark]}
+        </Text>
+      )}
+      {!canAccept && <StatusPill {...getQuoteStatus(quote)} />}
+    </>
+  );
   return (
     <Card gap="md" accessibilityLabel={`Quote from ${workshop.name}`}>
-      <Row gap="md" align="flex-start">
-        <Column fill>
-          <WorkshopLink workshop={workshop} />
-        </Column>
-        <Column align="flex-end" gap={canAccept ? 'none' : 'xs'} style={{ maxWidth: '60%' }}>
-          <Text variant="subheading" color={isCurrent ? 'text' : 'secondary'}>
-            {formatPrice(quote.priceCents)}
-          </Text>
-          {quote.mark && (
-            <Text variant="captionStrong" color="success">
-              {MARK_LABELS[quote.mark]}
-            </Text>
-          )}
-          {!canAccept && <StatusPill {...getQuoteStatus(quote)} />}
-        </Column>
-      </Row>
+      <SplitRow trailing={price}>
+        <WorkshopLink workshop={workshop} />
+      </SplitRow>
       <Column gap="sm">
         <QuoteFacts quote={quote} />
         {isCurrent && quote.note ? (
@@ -51,7 +62,7 @@ export function QuoteCard({ quote, isOpeningChat, onChat, onAccept }: QuoteCardP
         )}
       </Column>
       {(isCurrent || quote.isExpired) && (
-        <ButtonRow>
+        <EqualRow>
           <Button
             isCompact
             variant="outline"
@@ -69,7 +80,7 @@ export function QuoteCard({ quote, isOpeningChat, onChat, onAccept }: QuoteCardP
               onPress={onAccept}
             />
           )}
-        </ButtonRow>
+        </EqualRow>
       )}
     </Card>
   );
