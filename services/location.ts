@@ -4,9 +4,11 @@ import type { Coordinates } from '@/utils/distance';
 
 const POSITION_TIMEOUT_MS = 8000;
 
-async function readPosition(): Promise<Coordinates> {
+async function readPosition(shouldAskPermission: boolean): Promise<Coordinates> {
   const { coords } = await Location.getCurrentPositionAsync({
     accuracy: Location.Accuracy.Balanced,
+    // With location switched off, Android would otherwise prompt on every screen with a distance.
+    mayShowUserSettingsDialog: shouldAskPermission,
   });
   return { lat: coords.latitude, lng: coords.longitude };
 }
@@ -22,7 +24,7 @@ export async function getDevicePosition(shouldAskPermission: boolean): Promise<C
     const timeout = new Promise<null>((resolve) => {
       timer = setTimeout(() => resolve(null), POSITION_TIMEOUT_MS);
     });
-    return await Promise.race([readPosition(), timeout]);
+    return await Promise.race([readPosition(shouldAskPermission), timeout]);
   } catch {
     return null;
   } finally {

@@ -29,6 +29,18 @@ test('shows no permission dialog unless told to', async () => {
   expect(Location.requestForegroundPermissionsAsync).not.toHaveBeenCalled();
 });
 
+test("shows Android's dialog for turning location on only when told to ask", async () => {
+  Location.getForegroundPermissionsAsync.mockResolvedValue({ granted: true });
+
+  await getDevicePosition(false);
+  await getDevicePosition(true);
+
+  expect(Location.getCurrentPositionAsync.mock.calls).toMatchObject([
+    [{ mayShowUserSettingsDialog: false }],
+    [{ mayShowUserSettingsDialog: true }],
+  ]);
+});
+
 test('a position that never arrives gives null, like a denial', async () => {
   Location.getCurrentPositionAsync.mockReturnValue(new Promise(() => undefined));
 
