@@ -21,19 +21,27 @@ test('a changed name shows on Account', async ({ openApp }) => {
   await expect(getButton(page, /^Name 陈美玲/)).toBeVisible();
 });
 
-test('a mobile number is added by code, and a wrong code signs nobody out', async ({ openApp }) => {
+test('a mobile number that is added by code signs in to the same account', async ({ openApp }) => {
   const motorist = await createMotorist();
   const digits = createMobileNumber();
   const page = await openApp(motorist, '/account');
   await getButton(page, /^Mobile number/).click();
-  const code = await sendCode(page, digits);
+
+  await enterCode(page, await sendCode(page, digits));
+
+  await expect(getButton(page, /^Mobile number/)).toContainText(digits.slice(4));
+  expect((await signIn(digits)).user.id).toBe(motorist.user.id);
+});
+
+test('a wrong code for a new contact does not end the session', async ({ openApp }) => {
+  const page = await openApp(await createMotorist(), '/settings/contact?method=phone');
+  const code = await sendCode(page, createMobileNumber());
 
   await enterCode(page, createWrongCode(code));
   await expect(getText(page, 'That code is wrong or has expired.')).toBeVisible();
   await enterCode(page, code);
 
-  await expect(getButton(page, /^Mobile number/)).toContainText(digits.slice(4));
-  expect((await signIn(digits)).user.id).toBe(motorist.user.id);
+  await expect(getText(page, 'You can now sign in with')).toBeVisible();
 });
 
 test('driver details are added, edited and removed', async ({ openApp }) => {

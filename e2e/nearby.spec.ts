@@ -21,10 +21,16 @@ test('check 10: with location denied, Nearby shows a map picker, not a list', as
   await expect(getButton(page, /^Directions to/)).toHaveCount(0);
 });
 
-test('a tap on the map, or an area, sets the location', async ({ openApp }) => {
+test('a tap on the map sets the location', async ({ openApp }) => {
   const page = await openApp(await createMotorist(), '/nearby', { permissions: [] });
+
   await page.getByLabel('Map for picking a location').click();
+
   await expect(getText(page, 'Near your pin')).toBeVisible();
+});
+
+test('an area that is found by its alias replaces the location', async ({ openApp }) => {
+  const page = await openApp(await createMotorist(), '/nearby', AT_BISHAN);
 
   await getButton(page, 'Change location').click();
   await getButton(page, 'Choose an area').click();

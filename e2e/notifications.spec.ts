@@ -2,10 +2,11 @@ import { randomUUID } from 'node:crypto';
 
 import type { Page } from '@playwright/test';
 
-import { addDaysToDate, getToday } from '@/utils/date';
+import { addDaysToDate } from '@/utils/date';
 
 import { getButton, getSheet, getText } from './support/actions';
 import { createJob, createMotorist, createWorkshop, listPushes } from './support/api';
+import { getStableToday } from './support/clock';
 import { expect, test } from './support/fixtures';
 import { startImport } from './support/identity';
 import { restartWith } from './support/notifications';
@@ -30,7 +31,8 @@ test('check 8: two runs of the daily job send one push for road tax due in 7 day
   const motorist = await createMotorist();
   const token = randomUUID();
   await motorist.put('/me/push-token', { token, platform: 'android' });
-  const vehicle = await motorist.createVehicle({ roadTaxExpiry: addDaysToDate(getToday(), 7) });
+  const roadTaxExpiry = addDaysToDate(await getStableToday(), 7);
+  const vehicle = await motorist.createVehicle({ roadTaxExpiry });
 
   await motorist.post('/dev/reminders/run');
   await motorist.post('/dev/reminders/run');
@@ -89,7 +91,7 @@ test('marking all as read clears the bell', async ({ openApp }) => {
 
 test('a notification of a deleted vehicle says that it is gone', async ({ openApp }) => {
   const motorist = await createMotorist();
-  const vehicle = await motorist.createVehicle({ insuranceExpiry: getToday() });
+  const vehicle = await motorist.createVehicle({ insuranceExpiry: await getStableToday() });
   await motorist.post('/dev/reminders/run');
   await motorist.delete(`/vehicles/${vehicle.id}`);
   const page = await openApp(motorist, '/notifications');
@@ -115,6 +117,8 @@ test('accepting the prompt after saving an expiry date registers the device', as
   await getButton(getSheet(page, 'Never miss a renewal'), 'Turn on notifications').click();
 
   const { token } = (await registration).request().postDataJSON() as { token: string };
-  await workshop.createQuote((await motorist.createRequest()).id);
-  await expect.poll(() => listPushes(token)).toHaveLength(1);
+  const request = await motorist.createRequest();
+  await workshop.createQuote(request.id);
+  // An imported road tax date that is nearly due can add a reminder.
+  await expect.poll(() => listPushes(token, request.id)).toHaveLength(1);
 });

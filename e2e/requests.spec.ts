@@ -1,5 +1,7 @@
-import { addDaysToDate, formatDay, getToday, toInstant } from '../utils/date';
+import { addDaysToDate, formatDay, toInstant } from '@/utils/date';
+
 import {
+  blockSocket,
   getButton,
   getSheet,
   getText,
@@ -8,6 +10,7 @@ import {
   waitUntilStored,
 } from './support/actions';
 import { createMotorist, createWorkshop } from './support/api';
+import { getStableToday } from './support/clock';
 import { API_URL } from './support/environment';
 import { expect, test } from './support/fixtures';
 import { addQuote, createRatedWorkshop, getQuoteCard, listQuoteNames } from './support/requests';
@@ -69,7 +72,7 @@ test('check 5: accepting one quote declines the other two and books the job', as
 
 test('a booking takes a time from the earliest day, within opening hours', async ({ openApp }) => {
   const { motorist, id, path } = await createOpenRequest();
-  const earliestDropOffDate = addDaysToDate(getToday(), 2);
+  const earliestDropOffDate = addDaysToDate(await getStableToday(), 2);
   const openingHours = [1, 2, 3, 4, 5, 6, 7].map((weekday) => ({
     weekday,
     opensAt: '10:00',
@@ -152,8 +155,7 @@ test('a quote appears within 5 seconds while the socket is down and HTTP works',
   const { motorist, id, path } = await createOpenRequest();
   const workshop = await createWorkshop({ name: 'Alpha Auto' });
   const page = await openApp(motorist, 'about:blank');
-  await page.routeWebSocket(/socket\.io/, (socket) => socket.close());
-  await page.route(/socket\.io/, (route) => route.abort());
+  await blockSocket(page);
   await page.goto(path);
   await expect(getText(page, 'Your request is live')).toBeVisible();
 

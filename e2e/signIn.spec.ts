@@ -41,13 +41,18 @@ for (const spelling of ['$1 $2', '+65 $1-$2', '65$1$2']) {
   });
 }
 
-test('a wrong code shows its error, and a new code can be sent after the countdown', async ({
-  openApp,
-}) => {
+test('a wrong code shows its error', async ({ openApp }) => {
+  const page = await openApp(null, '/sign-in');
+
+  await enterCode(page, createWrongCode(await sendCode(page, createEmail())));
+
+  await expect(getText(page, 'That code is wrong or has expired.')).toBeVisible();
+});
+
+test('a new code can be sent only after the countdown', async ({ openApp }) => {
   const email = createEmail();
   const page = await openApp(null, '/sign-in');
-  await enterCode(page, createWrongCode(await sendCode(page, email)));
-  await expect(getText(page, 'That code is wrong or has expired.')).toBeVisible();
+  await sendCode(page, email);
   await expect(getButton(page, /^Send a new code in \d+ s$/)).toBeDisabled();
 
   await page.clock.setSystemTime(Date.now() + 30_000);

@@ -1,4 +1,5 @@
-import { addDaysToDate, addMonthsToDate, formatDate, getToday } from '../utils/date';
+import { addDaysToDate, addMonthsToDate, formatDate } from '@/utils/date';
+
 import {
   getButton,
   getField,
@@ -9,6 +10,7 @@ import {
   waitUntilStored,
 } from './support/actions';
 import { createJob, createMotorist, createWorkshop } from './support/api';
+import { getStableToday } from './support/clock';
 import { API_URL } from './support/environment';
 import { expect, test } from './support/fixtures';
 
@@ -40,7 +42,7 @@ test('a duplicate plate is refused beside its field and the form is kept', async
 test('an edit saves a past date and a reminder switch, and shows Expired', async ({ openApp }) => {
   const motorist = await createMotorist();
   const vehicle = await motorist.createVehicle();
-  const yesterday = addDaysToDate(getToday(), -1);
+  const yesterday = addDaysToDate(await getStableToday(), -1);
   const page = await openApp(motorist, '/vehicles');
 
   await getButton(page, `Edit ${vehicle.plate}`).click();
@@ -97,7 +99,7 @@ test('an open form takes the mileage of a collected job and keeps what was typed
 
 test('Renewed on Home moves one date on and changes nothing else', async ({ openApp }) => {
   const motorist = await createMotorist();
-  const roadTaxExpiry = addDaysToDate(getToday(), 7);
+  const roadTaxExpiry = addDaysToDate(await getStableToday(), 7);
   const { id, plate } = await motorist.createVehicle({ roadTaxExpiry });
   const page = await openApp(motorist);
   await getButton(page, /^Road tax expires in 7 days/).click();
@@ -118,7 +120,7 @@ test('Renewed on Home moves one date on and changes nothing else', async ({ open
 
 test('Undo restores the date from before a renewal', async ({ openApp }) => {
   const motorist = await createMotorist();
-  await motorist.createVehicle({ insuranceExpiry: getToday() });
+  await motorist.createVehicle({ insuranceExpiry: await getStableToday() });
   const page = await openApp(motorist);
   const banner = getButton(page, /^Insurance expires today/);
   await banner.click();

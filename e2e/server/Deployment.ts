@@ -25,7 +25,7 @@ export class Deployment {
   private readonly databaseName = `pitkaki_e2e_${randomUUID().slice(0, 8)}`;
   readonly databaseUrl = getDatabaseUrl(this.databaseName);
   uploadDirectory: string;
-  private readonly cleanUps: (() => unknown)[] = [];
+  private readonly cleanupFunctions: (() => unknown)[] = [];
 
   async start() {
     await runSql(getDatabaseUrl('postgres'), `CREATE DATABASE ${this.databaseName}`);
@@ -34,7 +34,7 @@ export class Deployment {
   }
 
   async stop() {
-    for (const cleanUp of this.cleanUps) await cleanUp();
+    for (const runCleanup of this.cleanupFunctions) await runCleanup();
     this.gateways.stop();
     await rm(this.uploadDirectory, { recursive: true });
     await runSql(getDatabaseUrl('postgres'), `DROP DATABASE ${this.databaseName} WITH (FORCE)`);
@@ -59,7 +59,7 @@ export class Deployment {
       UPLOAD_BUCKET_URL: `file://${this.uploadDirectory}?no_tmp_dir=true`,
       ...settings,
     });
-    this.cleanUps.push(() => instance.kill());
+    this.cleanupFunctions.push(() => instance.kill());
     await instance.start();
     return instance;
   }
@@ -71,7 +71,7 @@ export class Deployment {
     const proxy = new FaultyProxy(
       isSocketDirectory ? { path: `${host}/.s.PGSQL.${port}` } : { host, port: Number(port) },
     );
-    this.cleanUps.push(() => proxy.stop());
+    this.cleanupFunctions.push(() => proxy.stop());
     await proxy.start();
     const url = new URL(`postgres://${new URL(proxy.url).host}/${this.databaseName}`);
     url.username = user;

@@ -4,7 +4,7 @@ import { createSocket, maintainConnection } from '@/services/realtime/socket';
 
 import { test } from './Deployment';
 import { ApiClient, createJob } from '../support/api';
-import { connectSocket, listStoredMessages } from '../support/chat';
+import { buildBodies, connectSocket, listStoredMessages } from '../support/chat';
 
 const GATEWAY_TIMEOUT = '3s';
 
@@ -27,7 +27,7 @@ test('SIGKILL during accepts and messages loses and doubles nothing', async ({ d
       await Promise.all(workshops.map((workshop) => workshop.createQuote(request.id))),
     );
   }
-  const bodies = Array.from({ length: 200 }, (_, index) => `Message ${index}`);
+  const bodies = buildBodies(200);
   const acknowledgedJobIds = new Set<string>();
   const acknowledgedBodies = new Set<string>();
 
@@ -77,7 +77,7 @@ test('SIGKILL during accepts and messages loses and doubles nothing', async ({ d
   );
 });
 
-test('a cut database gives 503 quickly, and service resumes with no restart', async ({
+test('an unreachable database gives 503 quickly, and service resumes with no restart', async ({
   deployment,
 }) => {
   const { proxy, databaseUrl } = await deployment.startDatabaseProxy();
@@ -94,7 +94,7 @@ test('a cut database gives 503 quickly, and service resumes with no restart', as
   expect(await motorist.get('/vehicles')).toMatchObject({ items: [] });
 });
 
-test('after a database outage a client is made to catch up, then hears new events', async ({
+test('after a database outage a client is made to catch up, then receives new events', async ({
   deployment,
 }) => {
   const { proxy, databaseUrl } = await deployment.startDatabaseProxy();
@@ -132,7 +132,7 @@ for (const [gateway, contact] of [
   ['SMTP', 'stalled@pitkaki.test'],
   ['SMS', '+6580000000'],
 ]) {
-  test(`a stalled ${gateway} gateway times out and holds up no other call`, async ({
+  test(`a stalled ${gateway} gateway times out and blocks no other call`, async ({
     deployment,
   }) => {
     const instance = await deployment.startInstance({ GATEWAY_TIMEOUT, DATABASE_POOL_SIZE: '2' });
@@ -151,7 +151,7 @@ for (const [gateway, contact] of [
   });
 }
 
-test('a stalled push gateway times out and holds up no job move', async ({ deployment }) => {
+test('a stalled push gateway times out and blocks no job move', async ({ deployment }) => {
   const instance = await deployment.startInstance({ GATEWAY_TIMEOUT });
   const [motorist, workshop] = [
     await deployment.createUser(instance),

@@ -2,12 +2,13 @@ import { cp, readdir } from 'node:fs/promises';
 
 import { expect } from '@playwright/test';
 
-import { addDaysToDate, getToday } from '@/utils/date';
+import { addDaysToDate } from '@/utils/date';
 
 import { Deployment, moveClient, runProgram, test } from './Deployment';
 import { findFreePort } from './ServerProcess';
 import type { ApiClient } from '../support/api';
 import { connectSocket, sendMessages } from '../support/chat';
+import { getStableToday } from '../support/clock';
 import { uploadPhoto } from '../support/requests';
 
 async function downloadPhoto(client: ApiClient, url: string) {
@@ -67,7 +68,7 @@ test('a quote, a job move and a message reach a socket on the other instance', a
 test('two reminder runs and two senders give one push', async ({ deployment }) => {
   const [first] = await startTwoInstances(deployment);
   const motorist = await deployment.createUser(first);
-  await motorist.createVehicle({ roadTaxExpiry: addDaysToDate(getToday(), 7) });
+  await motorist.createVehicle({ roadTaxExpiry: addDaysToDate(await getStableToday(), 7) });
 
   await Promise.all([
     deployment.runCommand('send-reminders'),

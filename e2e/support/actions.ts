@@ -23,6 +23,15 @@ export function getSheet(page: Page, title?: string | RegExp): Locator {
   return page.getByRole('dialog', { name: title });
 }
 
+/** Returns the text and label of each match from top to bottom, which a recycling list's DOM order is not. */
+export function listFromTop(locator: Locator) {
+  return locator.evaluateAll((elements) =>
+    elements
+      .sort((first, second) => first.getBoundingClientRect().y - second.getBoundingClientRect().y)
+      .map((element) => ({ text: element.textContent, label: element.ariaLabel })),
+  );
+}
+
 export async function openTab(page: Page, name: string) {
   await page
     .getByRole('tab', { name: new RegExp(`^${name}`) })
@@ -62,6 +71,21 @@ export async function restartOffline(page: Page) {
   await page.context().grantPermissions(['local-network-access']);
   await page.context().setOffline(true);
   await page.reload();
+}
+
+/** Closes the app, leaves airplane mode and opens the app on the same screen. */
+export async function restartOnline(page: Page) {
+  const url = page.url();
+  await page.goto('about:blank');
+  await page.unrouteAll();
+  await page.context().setOffline(false);
+  await page.goto(url);
+}
+
+/** Keeps the socket from connecting, from the next page load on. HTTP still works. */
+export async function blockSocket(page: Page) {
+  await page.routeWebSocket(/socket\.io/, (socket) => socket.close());
+  await page.route(/socket\.io/, (route) => route.abort());
 }
 
 /** Waits until the phone's storage under `key` holds `text`. */

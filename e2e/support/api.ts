@@ -116,8 +116,10 @@ export async function createJob(
   return motorist.post(`/quotes/${quote.id}/accept`);
 }
 
-/** Returns the pushes that the fake sender recorded for `token`. */
-export async function listPushes(token: string, baseUrl = API_URL) {
-  const { items } = await new ApiClient(baseUrl).get('/dev/pushes');
-  return items.filter((push) => push.token === token);
+/** Returns the pushes that the fake sender recorded for `token`, optionally about one subject. */
+export async function listPushes(token: string, subjectId?: string) {
+  const { items } = await new ApiClient().get('/dev/pushes');
+  return items.filter(
+    (push) => push.token === token && (!subjectId || push.data.subjectId === subjectId),
+  );
 }

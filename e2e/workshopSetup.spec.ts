@@ -1,28 +1,7 @@
-import { io } from 'socket.io-client';
-
 import { getButton, getField, getSheet, getText } from './support/actions';
-import {
-  type ApiClient,
-  createJob,
-  createMotorist,
-  createUser,
-  createWorkshop,
-} from './support/api';
+import { createUser, createWorkshop } from './support/api';
 import { expect, test } from './support/fixtures';
 import { restartWith } from './support/notifications';
-
-/** Connects a real client, and records the name of each event that it hears. */
-async function recordEvents(client: ApiClient) {
-  const socket = io(client.baseUrl, {
-    transports: ['websocket'],
-    auth: { token: client.token },
-    forceNew: true,
-  });
-  const eventNames: string[] = [];
-  socket.onAny((name) => eventNames.push(name));
-  await expect.poll(() => socket.connected).toBe(true);
-  return { socket, eventNames };
-}
 
 test('a new workshop sets itself up and waits until it is approved', async ({ openApp }) => {
   const owner = await createUser('workshop', 'Ravi Kumar');
@@ -78,40 +57,4 @@ test('saving new service areas keeps other fields, and an edit made meanwhile', 
 
   await expect(page.getByRole('heading', { name: 'Your profile' })).toBeVisible();
   expect(await owner.get('/me/workshop')).toEqual({ ...savedProfile, address, areas: ['bishan'] });
-});
-
-test('a colleague joins with a code, and stops hearing the workshop on removal', async ({
-  openApp,
-}) => {
-  const [owner, colleague, motorist] = await Promise.all([
-    createWorkshop(),
-    createUser('workshop', 'Siti Aminah'),
-    createMotorist(),
-  ]);
-  const job = await createJob(motorist, owner);
-  const ownerPage = await openApp(owner, '/workshop/staff');
-  await getButton(ownerPage, 'Invite a colleague').click();
-  const code = await getText(ownerPage, /^\w{4}-\w{4}-\w{4}$/).innerText();
-  await getButton(getSheet(ownerPage), 'Close').click();
-
-  const colleaguePage = await openApp(colleague);
-  await getButton(colleaguePage, /^Join with a code/).click();
-  await getField(colleaguePage, 'Invitation code').fill(code.toLowerCase().replaceAll('-', ' '));
-  await getButton(colleaguePage, 'Join workshop').click();
-  await expect(getButton(ownerPage, 'Remove Siti Aminah')).toBeVisible();
-  const { socket, eventNames } = await recordEvents(colleague);
-  await owner.moveJob(job.id, 'in_progress');
-  await expect.poll(() => eventNames).toContain('job:updated');
-
-  await getButton(ownerPage, 'Remove Siti Aminah').click();
-  await getButton(getSheet(ownerPage), 'Remove').click();
-
-  await expect(getText(colleaguePage, 'Join with a code')).toBeVisible();
-  await expect(colleague.get(`/jobs/${job.id}`)).rejects.toThrow('403');
-  await expect.poll(() => eventNames).toContain('access:changed');
-  await owner.moveJob(job.id, 'ready');
-  // Events arrive in order, so the disconnection proves that the job's event has gone by.
-  await colleague.post('/auth/sign-out');
-  await expect.poll(() => socket.connected).toBe(false);
-  expect(eventNames.slice(eventNames.indexOf('access:changed'))).toEqual(['access:changed']);
 });

@@ -44,7 +44,7 @@ test("a socket cannot write to or mark someone else's thread", async ({ connect 
   expect(await listStoredMessages(motorist, threadId)).toEqual([]);
 });
 
-test("a socket hears nothing of someone else's thread", async ({ connect }) => {
+test("a socket receives nothing of someone else's thread", async ({ connect }) => {
   const { motorist, threadId } = await createGeneralThread();
   const otherWorkshop = await createWorkshop();
   const otherThread = await motorist.post('/threads', {
@@ -77,7 +77,7 @@ test('an event over 32 KiB closes the socket and stores nothing', async ({ conne
   expect(await listStoredMessages(motorist, threadId)).toEqual([]);
 });
 
-test('a socket over its rate is closed, and others carry on', async ({ connect }) => {
+test('a socket over its rate is closed, and other sockets still work', async ({ connect }) => {
   const { motorist, workshop, threadId } = await createGeneralThread();
   const [socket, otherSocket] = await Promise.all([connect(motorist), connect(workshop)]);
   const disconnection = waitForEvent(socket, 'disconnect');

@@ -1,0 +1,56 @@
+import { getButton, getSheet, getText } from './support/actions';
+import { createMotorist, createWorkshop } from './support/api';
+import { createGeneralThread, listStoredMessages, sendMessages } from './support/chat';
+import { expect, test } from './support/fixtures';
+import { typeAndSend } from './support/thread';
+
+const LONG_PRESS = { delay: 800 };
+
+test('a long press on a message reports it', async ({ openApp }) => {
+  const { motorist, workshop, threadId } = await createGeneralThread();
+  await sendMessages(workshop, threadId, 'Pay me directly');
+  const page = await openApp(motorist, `/chats/${threadId}`);
+
+  await getText(page, 'Pay me directly').click(LONG_PRESS);
+  await getButton(page, 'Report this message').click();
+  await getText(page, 'Scam or misleading').click();
+  await getButton(page, 'Send report').click();
+
+  await expect(getText(page, "Thanks. We'll look into it.")).toBeVisible();
+  await expect(getSheet(page)).toBeHidden();
+});
+
+test("a blocked workshop's message fails until the motorist unblocks it", async ({ openApp }) => {
+  const { motorist, workshop, threadId } = await createGeneralThread();
+  const page = await openApp(motorist, `/chats/${threadId}`);
+  const workshopPage = await openApp(workshop, `/chats/${threadId}`);
+
+  await getButton(page, 'More options').click();
+  await getButton(page, 'Block').click();
+  await getButton(getSheet(page, 'Block Bishan Brake Works?'), 'Block').click();
+  await expect(getText(page, 'You blocked Bishan Brake Works')).toBeVisible();
+  await typeAndSend(workshopPage, 'Sorry');
+  await expect(getText(workshopPage, "You can't contact them at the moment.")).toBeVisible();
+
+  await page.goto('/settings/blocked');
+  await getButton(page, 'Unblock Bishan Brake Works').click();
+  await expect(getText(page, 'Unblocked Bishan Brake Works')).toBeVisible();
+  await getButton(workshopPage, 'Retry').click();
+
+  await expect
+    .poll(() => listStoredMessages(motorist, threadId))
+    .toMatchObject([{ body: 'Sorry' }]);
+});
+
+test('a motorist blocks a workshop from its profile', async ({ openApp }) => {
+  const [motorist, workshop] = await Promise.all([createMotorist(), createWorkshop()]);
+  const page = await openApp(motorist, `/workshops/${workshop.user.workshopId}`);
+
+  await getButton(page, 'More options').click();
+  await getButton(page, 'Block this workshop').click();
+  await getButton(page, 'Block').click();
+
+  await expect(getSheet(page)).toHaveCount(0);
+  await getButton(page, 'More options').click();
+  await expect(getButton(page, 'Unblock this workshop')).toBeVisible();
+});
