@@ -15,7 +15,7 @@ import (
 	"pitkaki/server/internal/repair"
 )
 
-// ListStaff returns the users of the actor's workshop: the owner, then the longest-serving first.
+// ListStaff returns the users of the actor's workshop: the owner, then the longest-serving first, and suspended users last.
 func (service *Service) ListStaff(ctx context.Context, actor model.Actor) ([]model.User, error) {
 	if err := actor.RequireWorkshop(); err != nil {
 		return nil, err
@@ -104,7 +104,8 @@ func unlistWorkshop(tx *gorm.DB, now time.Time, actor model.Actor) error {
 
 func findStaff(db *gorm.DB, workshopID uuid.UUID) ([]model.User, error) {
 	var staff []model.User
-	err := db.Where("workshop_id = ?", workshopID).Order("is_workshop_owner DESC, workshop_joined_at, id").Find(&staff).Error
+	err := db.Where("workshop_id = ?", workshopID).
+		Order("is_workshop_owner DESC, suspended_at IS NOT NULL, workshop_joined_at, id").Find(&staff).Error
 	if err != nil {
 		return nil, fmt.Errorf("list staff of workshop %s: %w", workshopID, err)
 	}

@@ -80,6 +80,17 @@ func TestOwnershipPassesToLongestServingColleague(t *testing.T) {
 	assert.True(t, getUser(t, firstColleague).IsWorkshopOwner)
 }
 
+func TestOwnershipSkipsASuspendedColleague(t *testing.T) {
+	server := testserver.Start(t)
+	owner := server.CreateWorkshop(t)
+	suspendedColleague, activeColleague := server.CreateColleague(t, owner), server.CreateColleague(t, owner)
+	server.ExecSQL(t, "UPDATE users SET suspended_at = now() WHERE id = ?", suspendedColleague.User.ID)
+
+	leaveWorkshop(t, owner)
+
+	assert.True(t, getUser(t, activeColleague).IsWorkshopOwner)
+}
+
 func TestOwnerLeavingRevokesUnusedCodes(t *testing.T) {
 	server := testserver.Start(t)
 	owner := server.CreateWorkshop(t)
