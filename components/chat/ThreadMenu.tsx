@@ -22,6 +22,9 @@ export function ThreadMenu({ thread, block }: { thread: Thread; block: Block | u
   const report = useReportSheet('message');
   const blockSheet = useDisclosure();
 
+  // A workshop that has only opened the thread does not know the motorist yet.
+  const canBlock = role === 'motorist' || Boolean(thread.jobId ?? thread.lastMessage);
+
   const linkItems = listThreadLinks(thread, role).map(({ path, ...link }) => ({
     ...link,
     onPress: () => router.push(path),
@@ -40,7 +43,7 @@ export function ThreadMenu({ thread, block }: { thread: Thread; block: Block | u
           },
           block
             ? { icon: 'ban-outline', title: 'Unblock', onPress: () => unblock.run(block) }
-            : {
+            : canBlock && {
                 icon: 'ban-outline',
                 title: 'Block',
                 isDestructive: true,

@@ -28,10 +28,15 @@ func whereParticipant(query *gorm.DB, actor model.Actor) *gorm.DB {
 	)`)
 }
 
-// redact hides the plate from a workshop that does not hold the request's job.
+// redact hides the plate from a workshop that does not hold the request's job,
+// and the name too for as long as the motorist cannot see the thread.
 func (thread *ThreadDetail) redact(actor model.Actor) {
-	if actor.Role != model.RoleMotorist && thread.JobID == nil {
-		thread.Vehicle.Plate = nil
+	if actor.Role == model.RoleMotorist || thread.JobID != nil {
+		return
+	}
+	thread.Vehicle.Plate = nil
+	if thread.HiddenFromRole != nil && *thread.HiddenFromRole == model.RoleMotorist {
+		thread.MotoristName = ""
 	}
 }
 

@@ -66,6 +66,21 @@ func TestEmptyThreadIsListedOnlyForTheSideThatOpenedIt(t *testing.T) {
 	assert.Len(t, chat.workshop.listThreads(t, "").Items, 1)
 }
 
+func TestWorkshopLearnsTheNameOnlyOnceItWrites(t *testing.T) {
+	chat := createQuestionThread(t)
+	assert.Equal(t, "Motorist", chat.workshop.GetThread(t, chat.threadID).OtherPartyName)
+
+	chat.workshop.SendMessage(t, chat.threadID, "Front or rear?")
+
+	assert.Equal(t, "Mei Lin Tan", chat.workshop.GetThread(t, chat.threadID).OtherPartyName)
+}
+
+func TestAcceptedWorkshopSeesTheNameInAnEmptyThread(t *testing.T) {
+	chat := createJobThread(t)
+
+	assert.Equal(t, "Mei Lin Tan", chat.workshop.GetThread(t, chat.threadID).OtherPartyName)
+}
+
 func TestThreadsPageByLatestMessageWithTheirPreviews(t *testing.T) {
 	chat := createGeneralThread(t)
 	otherThread := chat.motorist.OpenThread(t, fields{"workshopId": chat.server.CreateWorkshop(t).WorkshopID()})

@@ -88,7 +88,7 @@ func (service *Service) DeleteBlock(ctx context.Context, actor model.Actor, id u
 	return database.RequireAffectedRow(result, "block")
 }
 
-// buildBlock checks partyID. A workshop needs a shared thread, because a block shows the motorist's name.
+// buildBlock checks partyID. A workshop needs a thread that shows the motorist's name, because a block shows it too.
 func buildBlock(tx *gorm.DB, actor model.Actor, partyID uuid.UUID) (model.Block, error) {
 	block := model.Block{ID: database.NewID(), BlockerRole: actor.Role}
 	if actor.Role == model.RoleMotorist {
@@ -96,7 +96,10 @@ func buildBlock(tx *gorm.DB, actor model.Actor, partyID uuid.UUID) (model.Block,
 		return block, database.RequireAffectedRow(tx.Exec("SELECT FROM workshops WHERE id = ?", partyID), "workshop")
 	}
 	block.MotoristID, block.WorkshopID = partyID, actor.WorkshopID
-	thread := tx.Exec("SELECT FROM threads WHERE motorist_id = ? AND workshop_id = ? LIMIT 1", partyID, actor.WorkshopID)
+	thread := tx.Exec(`SELECT FROM threads WHERE motorist_id = ? AND workshop_id = ? AND (
+		hidden_from_role IS DISTINCT FROM 'motorist'
+		OR EXISTS (SELECT FROM jobs WHERE jobs.request_id = threads.request_id AND jobs.workshop_id = threads.workshop_id)
+	) LIMIT 1`, partyID, actor.WorkshopID)
 	return block, database.RequireAffectedRow(thread, "account")
 }
 

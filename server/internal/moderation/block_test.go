@@ -42,6 +42,23 @@ func TestBlockHidesOnlyThatMotoristsOpenRequests(t *testing.T) {
 	}
 }
 
+func TestWorkshopCannotLearnANameByBlockingFromItsOwnEmptyThread(t *testing.T) {
+	server := testserver.Start(t)
+	motorist, workshop := server.CreateMotorist(t), server.CreateWorkshop(t)
+	workshop.OpenThread(t, fields{"requestId": motorist.CreateRequest(t).ID})
+
+	workshop.Post(t, "/blocks", fields{"partyId": motorist.User.ID}).RequireStatus(t, http.StatusNotFound)
+}
+
+func TestWorkshopBlocksTheMotoristOfItsJob(t *testing.T) {
+	server := testserver.Start(t)
+	motorist, workshop := server.CreateMotorist(t), server.CreateWorkshop(t)
+	job := testserver.CreateJob(t, motorist, workshop)
+	workshop.OpenThread(t, fields{"requestId": job.RequestID})
+
+	assert.Equal(t, "Mei Lin Tan", createBlock(t, workshop, motorist.User.ID).Name)
+}
+
 func TestBlockKeepsJobStatusNotices(t *testing.T) {
 	server := testserver.Start(t)
 	motorist, workshop := server.CreateMotorist(t), server.CreateWorkshop(t)

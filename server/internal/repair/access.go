@@ -69,7 +69,7 @@ func (view *RequestView) redact(actor model.Actor, now time.Time) {
 	if !actor.IsWorkshopApproved {
 		view.QuoteCount = nil
 	}
-	mayReadName := isAccepted || (actor.IsWorkshopApproved && view.HasThread)
+	mayReadName := isAccepted || (actor.IsWorkshopApproved && view.SharesThread)
 	if !mayReadName {
 		view.MotoristName = nil
 	}

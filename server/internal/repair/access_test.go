@@ -61,6 +61,15 @@ func TestWorkshopSeesMotoristNameOnceTheyShareThread(t *testing.T) {
 	assert.Nil(t, f.CreateWorkshop(t).GetRequest(t, requestID).MotoristName)
 }
 
+func TestThreadThatTheMotoristCannotSeeGivesNoName(t *testing.T) {
+	f := startFixture(t)
+	requestID := f.motorist.CreateRequest(t).ID
+
+	f.workshop.OpenThread(t, fields{"requestId": requestID})
+
+	assert.Nil(t, f.workshop.GetRequest(t, requestID).MotoristName)
+}
+
 func TestAcceptedWorkshopSeesPlateButNoCoordinates(t *testing.T) {
 	f := startFixture(t)
 	request := f.createDetailedRequest(t)

@@ -30,7 +30,7 @@ type RequestView struct {
 	QuoteCount       *int
 	LowestPriceCents *int
 	MotoristName     *string
-	HasThread        bool
+	SharesThread     bool
 	// Job is the zero value unless the viewer is a party to it.
 	Job      JobReference `gorm:"embedded;embeddedPrefix:job_"`
 	OwnQuote *QuoteView   `gorm:"-"`
@@ -123,7 +123,8 @@ func selectRequestViews(db *gorm.DB, actor model.Actor, now time.Time) *gorm.DB 
 	return db.Table("requests").
 		Select(`requests.*, offers.quote_count, offers.lowest_price_cents,
 			(SELECT NULLIF(display_name, '') FROM users WHERE id = requests.motorist_id) AS motorist_name,
-			(SELECT true FROM threads WHERE request_id = requests.id AND workshop_id = ?) AS has_thread,
+			(SELECT hidden_from_role IS DISTINCT FROM 'motorist' FROM threads
+				WHERE request_id = requests.id AND workshop_id = ?) AS shares_thread,
 			jobs.id AS job_id, jobs.status AS job_status, jobs.agreed_total_cents AS job_agreed_total_cents,
 			(SELECT name FROM workshops WHERE id = jobs.workshop_id) AS job_workshop_name`, actor.WorkshopID).
 		Joins("LEFT JOIN jobs ON jobs.request_id = requests.id AND (jobs.motorist_id = ? OR jobs.workshop_id = ?)",

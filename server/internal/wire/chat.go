@@ -39,6 +39,8 @@ func getOtherPartyName(row chat.ThreadDetail, viewerRole model.Role) string {
 		return row.WorkshopName
 	case row.IsMotoristDeleted:
 		return "Deleted account"
+	case row.MotoristName == "":
+		return "Motorist"
 	default:
 		return row.MotoristName
 	}
