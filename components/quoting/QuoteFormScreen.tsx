@@ -26,6 +26,8 @@ import type { Quote, RepairRequest } from '@/services/api/generated';
 import { LIMITS } from '@/services/api/limits.generated';
 import { useCreateQuoteMutation, useGetRequestQuery } from '@/services/api/repairs';
 import { toDate } from '@/utils/date';
+import { formatPrice } from '@/utils/price';
+import { isStoredAsSent } from '@/utils/retry';
 import { formatVehicleWithYear } from '@/utils/vehicle';
 
 import { HoursField } from './HoursField';
@@ -47,8 +49,14 @@ function QuoteForm({ request }: { request: RepairRequest }) {
   const { control } = form;
   const leaveGuard = useLeaveGuard(useFormState({ control }).isDirty);
   const { submit, isSubmitting } = useSubmit(form, async (quoteInput) => {
-    await createQuote({ id: request.id, quoteInput: { ...quoteInput, id } }).unwrap();
-    toast.success('Quote sent.');
+    const quote = await createQuote({ id: request.id, quoteInput: { ...quoteInput, id } }).unwrap();
+    if (isStoredAsSent(quote, quoteInput)) {
+      toast.success('Quote sent.');
+    } else {
+      toast.warning(`Your ${formatPrice(quote.priceCents)} quote was already sent`, {
+        description: 'To make your changes, withdraw it and quote again.',
+      });
+    }
     leaveGuard.allowLeaving();
     goBack();
   });

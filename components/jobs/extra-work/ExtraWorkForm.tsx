@@ -1,4 +1,5 @@
 import { useController, useForm, useFormState, useWatch } from 'react-hook-form';
+import { toast } from 'sonner-native';
 
 import { RepairHeading } from '@/components/common/RepairHeading';
 import { createResolver } from '@/components/forms/createResolver';
@@ -13,6 +14,7 @@ import type { Job } from '@/services/api/generated';
 import { LIMITS } from '@/services/api/limits.generated';
 import { useCreateChangeOrderMutation } from '@/services/api/repairs';
 import { formatPrice } from '@/utils/price';
+import { isStoredAsSent } from '@/utils/retry';
 
 import { getMotoristName } from '../jobText';
 import { changeOrderSchema } from '../schemas';
@@ -41,7 +43,12 @@ export function ExtraWorkForm({ job }: { job: Job }) {
   const { submit, isSubmitting } = useSubmit(form, async ({ photoUris, extraHours, ...values }) => {
     const [photoUrl] = await uploadPhotos(photoUris);
     const changeOrderInput = { ...values, id, extraHours: extraHours ?? 0, photoUrl };
-    await createChangeOrder({ id: job.id, changeOrderInput }).unwrap();
+    const changeOrder = await createChangeOrder({ id: job.id, changeOrderInput }).unwrap();
+    if (!isStoredAsSent(changeOrder, changeOrderInput)) {
+      toast.warning(`Your ${formatPrice(changeOrder.priceCents)} of extra work was already sent`, {
+        description: 'To make your changes, withdraw it and propose it again.',
+      });
+    }
     leaveGuard.allowLeaving();
     goBack();
   });

@@ -8,13 +8,12 @@ import { useSubmit } from '@/hooks/useSubmit';
 import type { Job } from '@/services/api/generated';
 import { LIMITS } from '@/services/api/limits.generated';
 import { formatAmount, formatPrice } from '@/utils/price';
+import { isStoredAsSent } from '@/utils/retry';
 import { formatMileage } from '@/utils/vehicle';
 
 import { getPlateOrName } from '../jobText';
 import { buildCollectionSchema } from '../schemas';
 import { useMoveJob } from '../useMoveJob';
-
-const SAVED_FIELDS = ['finalPriceCents', 'workDone', 'mileageKm'] as const;
 
 export function CollectionSheet({ job, ...sheetProps }: SheetProps & { job: Job }) {
   const moveJob = useMoveJob();
@@ -29,9 +28,8 @@ export function CollectionSheet({ job, ...sheetProps }: SheetProps & { job: Job 
   });
   const { submit, isSubmitting } = useSubmit(form, async (values) => {
     const savedJob = await moveJob(job.id, { ...values, status: 'collected' });
-    // The server answers a repeated move with the job as it is, and ignores the new values.
-    if (SAVED_FIELDS.every((field) => savedJob[field] === values[field])) playSuccessHaptic();
-    else toast("This job was already marked collected, so these details weren't saved.");
+    if (isStoredAsSent(savedJob, values)) playSuccessHaptic();
+    else toast.warning("This job was already marked collected, so these details weren't saved.");
     sheetProps.onClose();
   });
   const postedMileageKm = job.vehicle.mileageKm;

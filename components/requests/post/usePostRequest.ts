@@ -1,3 +1,5 @@
+import { toast } from 'sonner-native';
+
 import { toVehicleInput } from '@/components/vehicles/vehicleSchema';
 import { useClientId } from '@/hooks/useClientId';
 import { useDevicePosition } from '@/hooks/useDevicePosition';
@@ -6,6 +8,7 @@ import type { RepairRequest, Vehicle } from '@/services/api/generated';
 import { useCreateRequestMutation } from '@/services/api/repairs';
 import { useCreateVehicleMutation, useUpdateVehicleMutation } from '@/services/api/vehicles';
 import { isInSingapore } from '@/utils/distance';
+import { isStoredAsSent } from '@/utils/retry';
 
 import { needsVehicleDetails, NEW_VEHICLE_ID, type PostValues } from './postValues';
 
@@ -35,15 +38,22 @@ export function usePostRequest(
   return async (values) => {
     const photoUrls = await uploadPhotos(values.photoUrls);
     const vehicle = await saveVehicle(values);
-    const requestInput = {
+    const { category, description, area } = values;
+    const problem = {
       id: requestId,
       vehicleId: vehicle.id,
-      category: values.category,
-      description: values.description,
-      area: values.area,
+      category,
+      description,
+      area,
       photoUrls,
-      ...(position && isInSingapore(position) ? position : {}),
     };
-    return createRequest({ requestInput }).unwrap();
+    const coordinates = position && isInSingapore(position) ? position : {};
+    const request = await createRequest({ requestInput: { ...problem, ...coordinates } }).unwrap();
+    if (!isStoredAsSent(request, problem)) {
+      toast.warning('Your request was already posted', {
+        description: 'To make your changes, cancel it and post again.',
+      });
+    }
+    return request;
   };
 }
