@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { Column, Icon, type IconName, Row, spacing, Text } from '@/design-system';
+import { useToday } from '@/hooks/useClock';
 import { formatDay, formatTime } from '@/utils/date';
 import { joinParts } from '@/utils/text';
 
@@ -23,6 +24,7 @@ interface MessageRowProps {
 }
 
 export function MessageRow({ item, onOpenPhoto, onOpenMenu, onDelete }: MessageRowProps) {
+  const today = useToday();
   const status = item.status && STATUS_LABELS[item.status];
   const statusColor = item.status === 'failed' ? 'error' : 'secondary';
 
@@ -30,7 +32,7 @@ export function MessageRow({ item, onOpenPhoto, onOpenMenu, onDelete }: MessageR
     <Column gap="xs" align={item.isOwnSide ? 'flex-end' : 'flex-start'} style={styles.row}>
       {item.separatorDate !== null && (
         <Text variant="captionStrong" color="secondary" role="heading" style={styles.separator}>
-          {formatDay(item.separatorDate)}
+          {formatDay(item.separatorDate, today)}
         </Text>
       )}
       <MessageBubble item={item} onOpenPhoto={onOpenPhoto} onOpenMenu={onOpenMenu} />

@@ -12,6 +12,7 @@ import {
   spacing,
   Text,
 } from '@/design-system';
+import { useToday } from '@/hooks/useClock';
 import { useAppSelector } from '@/hooks/useStore';
 import { useRole } from '@/hooks/useUser';
 import type { Thread } from '@/services/api/generated';
@@ -49,9 +50,10 @@ function useThreadSummary(thread: Thread) {
 
 export function ThreadRow({ thread }: { thread: Thread }) {
   const { unreadCount, preview } = useThreadSummary(thread);
+  const today = useToday();
   const { vehicle, otherPartyName } = thread;
   const isUnread = unreadCount > 0;
-  const time = formatTimeOrDay(thread.lastMessageAt);
+  const time = formatTimeOrDay(thread.lastMessageAt, today);
   const subject = joinParts(
     vehicle?.plate,
     vehicle && formatVehicleName(vehicle, ''),

@@ -1,4 +1,5 @@
 import { ChipGroup, Column, Field, type FieldProps } from '@/design-system';
+import { useToday } from '@/hooks/useClock';
 import {
   formatDay,
   formatDayAndTime,
@@ -23,10 +24,11 @@ interface SlotPickerProps extends FieldProps {
 
 /** A row of days, then a row of the chosen day's times. */
 export function SlotPicker({ days, value, onChange, noTimeLabel, ...fieldProps }: SlotPickerProps) {
+  const today = useToday();
   const selectedDate = value ? toDate(value) : NO_DATE;
   const selectedTime = value && toTimeOfDay(value);
   const selectedDay = days.find(({ date }) => date === selectedDate);
-  const dayOptions = days.map(({ date }) => ({ value: date, label: formatDay(date) }));
+  const dayOptions = days.map(({ date }) => ({ value: date, label: formatDay(date, today) }));
 
   function selectDate(nextDate: string) {
     const times = days.find(({ date }) => date === nextDate)?.times ?? [];
@@ -35,7 +37,7 @@ export function SlotPicker({ days, value, onChange, noTimeLabel, ...fieldProps }
   }
 
   return (
-    <Field {...fieldProps} counter={value ? formatDayAndTime(value) : undefined}>
+    <Field {...fieldProps} counter={value ? formatDayAndTime(value, today) : undefined}>
       <Column gap="sm">
         <ChipGroup
           label="Day"

@@ -4,6 +4,7 @@ import { getCategoryIcon } from '@/components/common/categoryIcons';
 import { PagedList } from '@/components/common/PagedList';
 import { ApprovalBanner } from '@/components/workshop-setup/ApprovalBanner';
 import { Card, Column, EmptyState, IconDisc, Row, Text } from '@/design-system';
+import { useToday } from '@/hooks/useClock';
 import { useLiveQueryOptions } from '@/hooks/useConnection';
 import type { RepairRequest } from '@/services/api/generated';
 import { useOpenRequestPagesInfiniteQuery } from '@/services/api/repairs';
@@ -15,6 +16,7 @@ import { RequestFacts } from './RequestFacts';
 import { useIsApproved } from './useIsApproved';
 
 function OpenRequestCard({ request }: { request: RepairRequest }) {
+  const today = useToday();
   return (
     <Card gap="md" onPress={() => router.push(`/requests/${request.id}`)}>
       <Row gap="md" align="flex-start">
@@ -22,7 +24,10 @@ function OpenRequestCard({ request }: { request: RepairRequest }) {
         <Column fill>
           <Text variant="cardTitle">{request.categoryName}</Text>
           <Text variant="caption" color="secondary">
-            {joinParts(formatVehicleWithYear(request.vehicle), formatTimeOrDay(request.createdAt))}
+            {joinParts(
+              formatVehicleWithYear(request.vehicle),
+              formatTimeOrDay(request.createdAt, today),
+            )}
           </Text>
         </Column>
       </Row>

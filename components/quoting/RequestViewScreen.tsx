@@ -18,7 +18,7 @@ import {
   StatusPill,
   Text,
 } from '@/design-system';
-import { useNow } from '@/hooks/useClock';
+import { useNow, useToday } from '@/hooks/useClock';
 import { useLiveQueryOptions } from '@/hooks/useConnection';
 import type { RepairRequest } from '@/services/api/generated';
 import { useGetRequestQuery } from '@/services/api/repairs';
@@ -43,6 +43,7 @@ function getStatus({ status, job, expiresAt }: RepairRequest, now: Date): Status
 
 function RequestContent({ request }: { request: RepairRequest }) {
   const { vehicle, ownQuote } = request;
+  const today = useToday();
   const status = getStatus(request, useNow());
   return (
     <>
@@ -67,7 +68,7 @@ function RequestContent({ request }: { request: RepairRequest }) {
         <ListRow
           icon="time-outline"
           title={request.motoristName ? `Posted by ${request.motoristName}` : 'Posted'}
-          subtitle={formatDayAndTime(request.createdAt)}
+          subtitle={formatDayAndTime(request.createdAt, today)}
         />
       </RowGroup>
       {ownQuote && (

@@ -14,6 +14,7 @@ import {
   StatusPill,
   Text,
 } from '@/design-system';
+import { useToday } from '@/hooks/useClock';
 import { useItemDisclosure } from '@/hooks/useItemDisclosure';
 import { REFETCH_OPTIONS } from '@/services/api/base';
 import type { Quote } from '@/services/api/generated';
@@ -36,6 +37,7 @@ type Filter = (typeof FILTERS)[number]['value'];
 
 function SentQuoteCard({ quote, onWithdraw }: { quote: Quote; onWithdraw: () => void }) {
   const { request } = quote;
+  const today = useToday();
   const isPending = isAcceptable(quote);
   const title = joinParts(request && formatVehicleName(request.vehicle), request?.categoryName);
   const open = () =>
@@ -54,7 +56,7 @@ function SentQuoteCard({ quote, onWithdraw }: { quote: Quote; onWithdraw: () => 
             request?.areaName,
             isPending
               ? `Valid until ${formatDate(quote.validUntil, 'd MMM')}`
-              : formatTimeOrDay(quote.createdAt),
+              : formatTimeOrDay(quote.createdAt, today),
           )}
         </Text>
       </Column>

@@ -5,7 +5,7 @@ import { getMotoristName, getPlateOrName } from '@/components/jobs/jobText';
 import { ListRow, RowGroup, Section, Text } from '@/design-system';
 import { useNow } from '@/hooks/useClock';
 import type { Job } from '@/services/api/generated';
-import { formatTime, formatTimeOrDay } from '@/utils/date';
+import { formatTime, formatTimeOrDay, toDate } from '@/utils/date';
 import { joinParts } from '@/utils/text';
 import { formatVehicleName } from '@/utils/vehicle';
 
@@ -23,7 +23,7 @@ function AgendaTime({ job }: { job: Job }) {
     const isOverdue = new Date(expectedReadyAt) < now;
     return (
       <Text variant="captionStrong" color={isOverdue ? 'error' : 'text'} align="right">
-        {`${isOverdue ? 'Was due' : 'Due'}\n${formatTimeOrDay(expectedReadyAt)}`}
+        {`${isOverdue ? 'Was due' : 'Due'}\n${formatTimeOrDay(expectedReadyAt, toDate(now))}`}
       </Text>
     );
   }

@@ -1,4 +1,5 @@
 import { ListRow, RowGroup, Sheet, Text } from '@/design-system';
+import { useToday } from '@/hooks/useClock';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { useRole } from '@/hooks/useUser';
 import type { Job } from '@/services/api/generated';
@@ -8,8 +9,9 @@ import { DropOffForm } from './DropOffForm';
 
 export function DropOffCard({ job }: { job: Job }) {
   const role = useRole();
+  const today = useToday();
   const sheet = useDisclosure();
-  const timeLabel = job.dropOffAt ? formatDayAndTime(job.dropOffAt) : 'Arrange in chat';
+  const timeLabel = job.dropOffAt ? formatDayAndTime(job.dropOffAt, today) : 'Arrange in chat';
   const actionLabel = job.dropOffAt ? 'Change' : 'Set';
   return (
     <>

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 
 import { RepairHeading } from '@/components/common/RepairHeading';
 import { Button, Card, Header, ListRow, RowGroup, Screen, Timeline } from '@/design-system';
+import { useToday } from '@/hooks/useClock';
 import type { Job } from '@/services/api/generated';
 
 import { PendingChangeOrders } from '../extra-work/PendingChangeOrders';
@@ -20,6 +21,7 @@ import { useNextStep } from '../next-step/useNextStep';
 import { RatingCard } from '../rating/RatingCard';
 
 export function WorkshopJob({ job, onRefresh }: { job: Job; onRefresh: () => unknown }) {
+  const today = useToday();
   const nextStep = useNextStep();
   const nextStepProps = nextStep.getButtonProps(job);
   return (
@@ -33,7 +35,7 @@ export function WorkshopJob({ job, onRefresh }: { job: Job; onRefresh: () => unk
       {job.rating && <RatingCard title={`Rated by ${getMotoristName(job)}`} rating={job.rating} />}
       <PendingChangeOrders job={job} />
       <Card>
-        <Timeline steps={buildTimelineSteps(job)} />
+        <Timeline steps={buildTimelineSteps(job, today)} />
       </Card>
       {job.status === 'booked' && <DropOffCard job={job} />}
       {job.status === 'in_progress' && (
