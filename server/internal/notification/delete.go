@@ -18,10 +18,16 @@ const (
 
 // EraseUser deletes userID's notifications, and replaces the text of every other one that mentions userID.
 func EraseUser(tx *gorm.DB, userID uuid.UUID) error {
+	// The delete cascades to these rows in no fixed order, which could deadlock with recordStatement.
+	err := tx.Exec(`SELECT FROM push_deliveries WHERE notification_id IN (SELECT id FROM notifications WHERE user_id = ?)
+		ORDER BY id FOR UPDATE`, userID).Error
+	if err != nil {
+		return fmt.Errorf("lock push deliveries of user %s: %w", userID, err)
+	}
 	if err := tx.Where("user_id = ?", userID).Delete(&model.Notification{}).Error; err != nil {
 		return fmt.Errorf("delete notifications of user %s: %w", userID, err)
 	}
-	err := tx.Model(&model.Notification{}).Where("mentioned_user_id = ?", userID).Updates(map[string]any{
+	err = tx.Model(&model.Notification{}).Where("mentioned_user_id = ?", userID).Updates(map[string]any{
 		"mentioned_user_id": nil,
 		"title":             "Update from a deleted account",
 		"body":              "The details were removed with the account.",

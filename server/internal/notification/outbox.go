@@ -54,10 +54,12 @@ const claimStatement = `WITH claimed AS (
 			AND (users.id = notifications.user_id OR users.workshop_id = notifications.workshop_id)
 	) AS device ON true`
 
+// The rows are locked in id order, as EraseUser locks them, so that the two cannot deadlock.
 const recordStatement = `UPDATE push_deliveries
 	SET status = (CAST(@statuses AS text[]))[array_position(CAST(@ids AS bigint[]), id)],
 		next_attempt_at = CAST(@now AS timestamptz) + make_interval(secs => @firstRetrySeconds * 2 ^ (attempt_count - 1))
-	WHERE id = ANY(CAST(@ids AS bigint[])) AND status = 'sending'`
+	WHERE id = ANY(ARRAY(
+		SELECT id FROM push_deliveries WHERE id = ANY(CAST(@ids AS bigint[])) AND status = 'sending' ORDER BY id FOR UPDATE))`
 
 // delivery is a claimed outbox row. PushToken is empty when its device no longer receives pushes.
 type delivery struct {
