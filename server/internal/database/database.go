@@ -6,6 +6,7 @@ import (
 	"context"
 	"database/sql"
 	"fmt"
+	"strconv"
 	"time"
 
 	"github.com/jackc/pgx/v5"
@@ -15,6 +16,7 @@ import (
 	"github.com/pressly/goose/v3/lock"
 	"gorm.io/driver/postgres"
 	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
 	"gorm.io/gorm/logger"
 
 	"pitkaki/server/internal/calendar"
@@ -59,6 +61,7 @@ func wrapPool(pool *sql.DB, clock calendar.Clock) (*gorm.DB, error) {
 	db, err := gorm.Open(postgres.New(postgres.Config{Conn: pool}), &gorm.Config{
 		NowFunc:                clock.Now,
 		SkipDefaultTransaction: true,
+		ClauseBuilders:         map[string]clause.ClauseBuilder{"LIMIT": writeLiteralLimit},
 		// Callers log the errors that they cannot handle; GORM's own log would add query parameters.
 		Logger: logger.Discard,
 	})
@@ -66,6 +69,17 @@ func wrapPool(pool *sql.DB, clock calendar.Clock) (*gorm.DB, error) {
 		return nil, fmt.Errorf("connect to PostgreSQL: %w", err)
 	}
 	return db, nil
+}
+
+// writeLiteralLimit puts the numbers of LIMIT and OFFSET into the SQL. For a parameter PostgreSQL assumes
+// a tenth of the table, so on a large one it rejects the cached plan and plans every call again.
+func writeLiteralLimit(limitClause clause.Clause, builder clause.Builder) {
+	limit := limitClause.Expression.(clause.Limit)
+	rowCount := "ALL"
+	if limit.Limit != nil && *limit.Limit >= 0 {
+		rowCount = strconv.Itoa(*limit.Limit)
+	}
+	_, _ = builder.WriteString("LIMIT " + rowCount + " OFFSET " + strconv.Itoa(limit.Offset))
 }
 
 // Migrate applies pending migrations. A session lock serializes instances that start together.

@@ -103,12 +103,13 @@ func (service *Service) ListOpenRequests(
 // whereAwaitingQuote keeps the open requests in the workshop's areas for which it holds no valid
 // pending quote, and whose motorist is not party to a block with it.
 func whereAwaitingQuote(query *gorm.DB, actor model.Actor, now time.Time) *gorm.DB {
-	// The subtraction hides expires_at from the planner. It would treat the column as independent of status,
-	// expect almost no rows, and sort every open request instead of reading one page of requests_open.
-	return query.Where("requests.status = 'open' AND requests.expires_at - CAST(? AS timestamptz) > interval '0'", now).
-		Where("requests.area = ANY(CAST((SELECT array_append(areas, ?) FROM workshops WHERE id = ?) AS text[]))",
-			catalog.AnywhereID, actor.WorkshopID).
-		Where("requests.motorist_id NOT IN (SELECT motorist_id FROM blocks WHERE workshop_id = ?)", actor.WorkshopID).
+	// coalesce hides these conditions from the planner. It would multiply its guess for each, expect almost
+	// no rows, and sort every open request instead of reading one page of requests_open.
+	return query.Where("requests.status = 'open'").
+		Where(`coalesce(requests.expires_at > ?
+			AND requests.area = ANY(CAST((SELECT array_append(areas, ?) FROM workshops WHERE id = ?) AS text[]))
+			AND requests.motorist_id NOT IN (SELECT motorist_id FROM blocks WHERE workshop_id = ?), false)`,
+			now, catalog.AnywhereID, actor.WorkshopID, actor.WorkshopID).
 		Where(`NOT EXISTS (SELECT FROM quotes WHERE quotes.request_id = requests.id
 				AND quotes.workshop_id = ? AND quotes.status = 'pending' AND quotes.valid_until >= ?)`,
 			actor.WorkshopID, calendar.ToDate(now))
