@@ -1,8 +1,11 @@
+import type { Page } from '@playwright/test';
+
 import {
   getButton,
   getField,
   getText,
   openTab,
+  pickPhoto,
   restartOffline,
   restartOnline,
   waitUntilStored,
@@ -11,6 +14,18 @@ import { createWorkshop } from './support/api';
 import { buildBodies, createGeneralThread, sendMessages } from './support/chat';
 import { expect, test } from './support/fixtures';
 import { listBubbles, typeAndSend } from './support/thread';
+
+const KEYBOARD_HEIGHTS_BY_FRAME = [20, 90, 210, 280, 320, 336];
+
+/** Takes height from the screen frame by frame, as a phone's keyboard does. */
+function openKeyboard(page: Page) {
+  return page.locator('#root').evaluate(async (root, keyboardHeights) => {
+    for (const keyboardHeight of keyboardHeights) {
+      root.style.height = `${innerHeight - keyboardHeight}px`;
+      await new Promise(requestAnimationFrame);
+    }
+  }, KEYBOARD_HEIGHTS_BY_FRAME);
+}
 
 test('unread count: receive 3, read, reply, leave, receive 1 and restart gives 1', async ({
   openApp,
@@ -96,4 +111,27 @@ test('each thread keeps its own draft across a restart', async ({ openApp }) => 
   await page.goto(`/chats/${threadId}`);
 
   await expect(getField(page, 'Message')).toHaveValue('Do you fit tyres?');
+});
+
+test('the latest message stays in view when the keyboard opens', async ({ openApp }) => {
+  const { motorist, workshop, threadId } = await createGeneralThread();
+  await sendMessages(workshop, threadId, ...buildBodies(45));
+  const page = await openApp(motorist, `/chats/${threadId}`);
+  await expect(getText(page, 'Message 45')).toBeInViewport({ ratio: 1 });
+
+  await openKeyboard(page);
+
+  await expect(getText(page, 'Message 45')).toBeInViewport({ ratio: 1 });
+});
+
+test('leaving a thread with an unsent photo asks first', async ({ openApp }) => {
+  const { motorist, threadId } = await createGeneralThread();
+  const page = await openApp(motorist, `/chats/${threadId}`);
+  await getButton(page, 'Add a photo').click();
+  await pickPhoto(page);
+  await expect(getButton(page, 'View photo 1')).toBeVisible();
+
+  await getButton(page, 'Back').click();
+
+  await expect(getText(page, "The photos you chose haven't been sent.")).toBeVisible();
 });

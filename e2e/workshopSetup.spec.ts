@@ -12,7 +12,7 @@ test('a new workshop sets itself up and waits until it is approved', async ({ op
   await expect(getText(page, 'Tap the map to place your pin.')).toBeVisible();
 
   await getField(page, 'Workshop name').fill('Ubi Auto Care');
-  await getField(page, 'Phone').fill('6123-4567');
+  await getField(page, 'Phone (optional)').fill('6123-4567');
   await getField(page, 'Address').fill('3 Ubi Road 1');
   await page.getByLabel('Map for your pin').click();
   await page.getByRole('checkbox', { name: 'Brakes' }).click();

@@ -1,3 +1,4 @@
+import { useLeaveGuard } from '@/components/forms/useLeaveGuard';
 import { PhotoGrid } from '@/components/photos/PhotoGrid';
 import { PhotoSourceSheet } from '@/components/photos/PhotoSourceSheet';
 import {
@@ -25,6 +26,7 @@ export function Composer({ threadId, onQueued }: { threadId: string; onQueued: (
   const photoSheet = useDisclosure();
 
   const { photoUris, setPhotoUris } = composer;
+  const leaveGuard = useLeaveGuard(photoUris.length > 0, "The photos you chose haven't been sent.");
 
   return (
     <>
@@ -64,6 +66,7 @@ export function Composer({ threadId, onQueued }: { threadId: string; onQueued: (
         maxCount={MAX_PHOTO_COUNT - photoUris.length}
         onPick={(uris) => setPhotoUris([...photoUris, ...uris])}
       />
+      {leaveGuard.sheet}
     </>
   );
 }

@@ -8,7 +8,10 @@ import { ConfirmSheet } from '@/design-system';
  * Asks before a screen with unsaved changes closes. The screen renders `sheet`, and calls
  * `allowLeaving` before it navigates away after a save.
  */
-export function useLeaveGuard(hasChanges: boolean) {
+export function useLeaveGuard(
+  hasChanges: boolean,
+  message = "What you entered here won't be saved.",
+) {
   const navigation = useNavigation();
   const isLeavingAllowed = useRef(false);
   const [pendingAction, setPendingAction] = useState<NavigationAction | null>(null);
@@ -37,7 +40,7 @@ export function useLeaveGuard(hasChanges: boolean) {
         isOpen={pendingAction !== null}
         onClose={() => setPendingAction(null)}
         title="Discard your changes?"
-        message="What you entered here won't be saved."
+        message={message}
         confirmLabel="Discard"
         cancelLabel="Keep editing"
         isDestructive

@@ -93,7 +93,7 @@ function QuoteForm({ request }: { request: RepairRequest }) {
       <FormTextField
         control={control}
         name="note"
-        label="Note"
+        label="Note (optional)"
         placeholder="What the price covers"
         multiline
         autoCapitalize="sentences"

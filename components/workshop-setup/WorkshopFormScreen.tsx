@@ -60,8 +60,8 @@ export function WorkshopFormScreen({ catalog, workshop, ...props }: WorkshopForm
       <FormTextField
         control={control}
         name="phone"
-        label="Phone"
-        hint="Optional. Motorists can call it from your profile."
+        label="Phone (optional)"
+        hint="Motorists can call it from your profile."
         inputMode="tel"
         autoComplete="tel"
       />
