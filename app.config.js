@@ -9,7 +9,7 @@ module.exports = {
   name: 'Pitkaki',
   slug: 'pitkaki',
   scheme: 'pitkaki',
-  version: '1.0.0',
+  version: '1.0.1',
   platforms: ['ios', 'android'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
