@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 
-import { useSocket, useSocketEvent } from '@/hooks/useSocket';
+import { useSocketEvent } from '@/hooks/useSocket';
 import { useAppDispatch } from '@/hooks/useStore';
 import { useUser } from '@/hooks/useUser';
 import { baseApi, REFETCH_OPTIONS } from '@/services/api/base';
@@ -28,7 +28,6 @@ function useThreadPrefetch(threadSync: ThreadSync | null, kind: ThreadKind) {
 /** Keeps both thread lists and the unread counts current, and the most recent threads cached. */
 export function useThreadListSync(threadSync: ThreadSync | null): void {
   const dispatch = useAppDispatch();
-  const socket = useSocket();
   const role = useUser()?.role;
   useThreadPrefetch(threadSync, 'job');
   useThreadPrefetch(threadSync, 'general');
@@ -39,11 +38,4 @@ export function useThreadListSync(threadSync: ThreadSync | null): void {
   useSocketEvent('message:read', ({ readerRole }) => {
     if (readerRole === role) dispatch(invalidateLists());
   });
-
-  // A refetch that began before the socket connected can miss a message; invalidating repeats it.
-  useEffect(() => {
-    const catchUp = () => void dispatch(invalidateLists());
-    socket?.on('connect', catchUp);
-    return () => void socket?.off('connect', catchUp);
-  }, [socket, dispatch]);
 }

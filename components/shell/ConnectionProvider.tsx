@@ -1,38 +1,13 @@
-import { setupListeners } from '@reduxjs/toolkit/query';
 import { useNetworkState } from 'expo-network';
 import { type ReactNode, useEffect, useMemo } from 'react';
-import { AppState } from 'react-native';
 
 import { useRuntime } from '@/hooks/useRuntime';
 import { SocketContext } from '@/hooks/useSocket';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { sessionRejected } from '@/services/api/base';
 import { createSocket, maintainConnection } from '@/services/realtime/socket';
+import { listenForCatchUp } from '@/store/catchUp';
 import { networkChanged, socketChanged } from '@/store/connection';
-import type { Runtime } from '@/store/runtime';
-
-/** Tells RTK Query when to catch up: in the foreground, and when the network or the socket returns. */
-function listenForCatchUp({ store, persistor }: Runtime): () => void {
-  return setupListeners(store.dispatch, (dispatch, { onFocus, onFocusLost, onOnline }) => {
-    const appStateSubscription = AppState.addEventListener('change', (appState) => {
-      dispatch(appState === 'active' ? onFocus() : onFocusLost());
-      if (appState === 'background') void persistor.flush();
-    });
-    let previous = store.getState().connection;
-    const unsubscribe = store.subscribe(() => {
-      const current = store.getState().connection;
-      const hasReconnected =
-        (previous.isOffline && !current.isOffline) ||
-        (!previous.isSocketConnected && current.isSocketConnected);
-      previous = current;
-      if (hasReconnected) dispatch(onOnline());
-    });
-    return () => {
-      appStateSubscription.remove();
-      unsubscribe();
-    };
-  });
-}
 
 /** Tracks the network, and keeps one socket connected for the session. */
 export function ConnectionProvider({ children }: { children: ReactNode }) {
