@@ -86,6 +86,7 @@ const useStyles = createStyles((colors) => ({
   banner: {
     marginHorizontal: spacing.md,
     borderColor: colors.strong,
+    backgroundColor: colors.floating,
     boxShadow: `0 12px 32px -10px ${colors.scrim}`,
   },
   time: { marginTop: spacing.sm },

@@ -35,7 +35,7 @@ export function AppProviders({ children }: { children: ReactNode }) {
             visibleToasts={2}
             toastOptions={{
               style: {
-                backgroundColor: colors.card,
+                backgroundColor: colors.floating,
                 borderRadius: radii.card,
                 borderWidth: 1,
                 borderColor: colors.strong,

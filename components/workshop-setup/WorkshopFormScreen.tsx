@@ -42,7 +42,7 @@ export function WorkshopFormScreen({ catalog, workshop, ...props }: WorkshopForm
 
   const footer = (
     <>
-      {Object.keys(errors).length > 0 && <FieldError message="Check the details marked in red." />}
+      {Object.keys(errors).length > 0 && <FieldError message="Some details above need fixing." />}
       <Button label={props.submitLabel} isLoading={isSubmitting} onPress={submit} />
     </>
   );

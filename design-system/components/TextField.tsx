@@ -56,7 +56,7 @@ export function TextField(props: TextFieldProps) {
         {prefix ? <Text color="secondary">{prefix}</Text> : null}
         <BareTextInput
           aria-label={label}
-          maxFontSizeMultiplier={isLarge ? 1.4 : 2}
+          maxFontSizeMultiplier={isLarge ? 1.3 : 2}
           {...inputProps}
           onFocus={(event) => {
             setIsFocused(true);

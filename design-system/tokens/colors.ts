@@ -16,6 +16,8 @@ export const lightColors = {
   card: '#FFFFFF',
   raised: '#F3F3F3',
   strong: '#E8E8E8',
+  /** A toast or banner above the screen. The dark theme has no shadow to lift it. */
+  floating: '#FFFFFF',
   hairline: '#E8E8E8',
   text: '#3B3B3B',
   secondary: '#616161',
@@ -45,6 +47,7 @@ export const darkColors: Colors = {
   card: '#141416',
   raised: '#1F1F23',
   strong: '#26262B',
+  floating: '#2E2E34',
   hairline: 'rgba(255, 255, 255, 0.07)',
   text: '#F5F5F7',
   secondary: '#A1A1A6',

@@ -20,6 +20,7 @@ const sessions = new WeakMap<Page, CDPSession>();
 async function setSafeAreaInsets(page: Page, insets: { top: number; bottom: number }) {
   if (!sessions.has(page)) sessions.set(page, await page.context().newCDPSession(page));
   await sessions.get(page).send('Emulation.setSafeAreaInsetsOverride', { insets });
+  await waitForLayout(page);
 }
 
 /** Lets measured layouts, such as lists and sheets, follow a change of size or theme. */

@@ -15,7 +15,7 @@ function calculateContrast(firstColor, secondColor) {
 
 const tones = ['brand', 'success', 'warning', 'error', 'neutral'];
 const textPairs = [
-  ...['canvas', 'card', 'raised', 'strong'].flatMap((surface) => [
+  ...['canvas', 'card', 'raised', 'strong', 'floating'].flatMap((surface) => [
     ['text', surface],
     ['secondary', surface],
   ]),
