@@ -27,7 +27,7 @@ func (app *App) listScheduledTasks() []scheduledTask {
 		{"delete expired codes and sessions", "@every 1h", app.Accounts.DeleteExpiredRows},
 		{"delete expired identity imports", "@every 1m", app.Identity.DeleteExpiredImports},
 		{"delete old notifications", "@every 1h", app.Notifications.DeleteOldNotifications},
-		{"announce approval changes", "@every 10s", app.Workshops.AnnounceApprovalChanges},
+		{"announce approval changes", "@every 2s", app.Workshops.AnnounceApprovalChanges},
 		{"expire requests", "@every 1m", app.Repairs.ExpireRequests},
 		{"notify workshops of new requests", "@every 1m", app.Repairs.NotifyNewRequests},
 		{"send drop-off reminders", repair.DropOffReminderSchedule, app.Repairs.SendDropOffReminders},
