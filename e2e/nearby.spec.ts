@@ -3,11 +3,7 @@ import { randomInt } from 'node:crypto';
 import { getButton, getSheet, getText } from './support/actions';
 import { createMotorist, createWorkshop } from './support/api';
 import { expect, test } from './support/fixtures';
-
-const AT_BISHAN = {
-  permissions: ['geolocation'],
-  geolocation: { latitude: 1.351, longitude: 103.848 },
-};
+import { AT_BISHAN } from './support/location';
 
 test('check 10: with location denied, Nearby shows a map picker, not a list', async ({
   openApp,

@@ -2,6 +2,7 @@ import { getButton, getField, getSheet, getText, pickPhoto } from './support/act
 import { createMotorist } from './support/api';
 import { API_URL } from './support/environment';
 import { expect, test } from './support/fixtures';
+import { buildLocationOptions } from './support/location';
 import { uploadPhoto } from './support/requests';
 
 const DESCRIPTION = 'Blows warm air in traffic jams.';
@@ -17,10 +18,6 @@ async function postAndGetRequest(page, motorist) {
   const { items } = await motorist.get('/requests?group=open');
   expect(items).toHaveLength(1);
   return items[0];
-}
-
-function buildLocationOptions(latitude: number, longitude: number) {
-  return { permissions: ['geolocation'], geolocation: { latitude, longitude } };
 }
 
 test('check 2: a 5-character description is refused with an error that asks for 10', async ({

@@ -1,7 +1,8 @@
-import { type CDPSession, expect, type Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 import { expectFullSizeTargets, expectNoSeriousViolation } from './accessibility';
 import { getButton, getSheet, getText } from '../support/actions';
+import { getDevToolsSession } from '../support/devTools';
 
 const USUAL_PHONE = { viewport: { width: 390, height: 844 }, insets: { top: 47, bottom: 34 } };
 const SMALL_PHONE = { viewport: { width: 320, height: 640 }, insets: { top: 24, bottom: 0 } };
@@ -14,12 +15,10 @@ const VARIANTS = [
 
 const LAYOUT_FRAME_COUNT = 10;
 
-const sessions = new WeakMap<Page, CDPSession>();
-
 /** Reserves the status bar and the home bar, as a phone does. */
 async function setSafeAreaInsets(page: Page, insets: { top: number; bottom: number }) {
-  if (!sessions.has(page)) sessions.set(page, await page.context().newCDPSession(page));
-  await sessions.get(page).send('Emulation.setSafeAreaInsetsOverride', { insets });
+  const session = await getDevToolsSession(page);
+  await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
   await waitForLayout(page);
 }
 

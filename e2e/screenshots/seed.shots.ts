@@ -4,13 +4,9 @@ import { capture } from './capture';
 import { getText } from '../support/actions';
 import { type ApiClient, signIn } from '../support/api';
 import { expect, test } from '../support/fixtures';
+import { AT_BISHAN } from '../support/location';
 
 // The screens as the dev seed fills them. The other files arrange the states that it lacks.
-
-const IN_BISHAN = {
-  permissions: ['geolocation'],
-  geolocation: { latitude: 1.351, longitude: 103.848 },
-};
 
 type ScreenVisit = [name: string, path: string, expectedText: string];
 
@@ -38,7 +34,7 @@ test('the sample motorist', async ({ openApp }) => {
   const vehicleId = await findRowId(motorist, '/vehicles', 'Corolla');
   const workshopId = await findRowId(motorist, '/favourites', 'Bishan Brake Works');
 
-  await captureScreens(await openApp(motorist, '/', IN_BISHAN), 'motorist', [
+  await captureScreens(await openApp(motorist, '/', AT_BISHAN), 'motorist', [
     ['home', '/', '3 quotes'],
     ['requests', '/requests', '3 quotes'],
     ['chats', '/chats', 'Bishan Brake Works'],

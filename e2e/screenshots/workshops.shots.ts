@@ -10,13 +10,11 @@ import {
 } from '../support/api';
 import { API_URL } from '../support/environment';
 import { expect, test } from '../support/fixtures';
+import { buildLocationOptions } from '../support/location';
 import { createColleague, createReviewedJob } from '../support/workshops';
 
 const LONG_NAME = 'Yong Fatt 永发 Continental and Japanese Motor Specialists Pte';
-const LOCATED = {
-  permissions: ['geolocation'],
-  geolocation: { latitude: 1.35, longitude: 103.85 },
-};
+const LOCATED = buildLocationOptions(1.35, 103.85);
 const PROFILE = {
   name: 'Bishan Brake Works',
   phone: '61234567',

@@ -63,11 +63,11 @@ func ListAreaIDs() []string {
 	return ids
 }
 
-// ListServiceIDs returns the id of every service.
-func ListServiceIDs() []string {
-	ids := make([]string, len(Services))
-	for index, service := range Services {
-		ids[index] = service.ID
+// ListEntryIDs returns the id of each of entries.
+func ListEntryIDs(entries []Entry) []string {
+	ids := make([]string, len(entries))
+	for index, entry := range entries {
+		ids[index] = entry.ID
 	}
 	return ids
 }

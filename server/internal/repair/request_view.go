@@ -78,11 +78,7 @@ func (service *Service) ListRequests(
 	case RequestGroupClosed:
 		query = query.Where("NOT "+openRequestCondition, now).Where("(" + activeJobCondition + ") IS NOT TRUE")
 	}
-	page, err := findRequestPage(query, pageRequest)
-	if err != nil {
-		return page, err
-	}
-	return page, prepareRequestViews(db, actor, now, page.Items)
+	return findRequestPage(db, query, actor, now, pageRequest)
 }
 
 // ListOpenRequests returns the requests that await a quote from the actor's workshop, newest first.
@@ -93,11 +89,8 @@ func (service *Service) ListOpenRequests(
 		return database.Page[RequestView]{}, err
 	}
 	db, now := service.db.WithContext(ctx), service.clock.Now()
-	page, err := findRequestPage(whereAwaitingQuote(selectRequestViews(db, actor, now), actor, now), pageRequest)
-	if err != nil {
-		return page, err
-	}
-	return page, prepareRequestViews(db, actor, now, page.Items)
+	query := whereAwaitingQuote(selectRequestViews(db, actor, now), actor, now)
+	return findRequestPage(db, query, actor, now, pageRequest)
 }
 
 // whereAwaitingQuote keeps the open requests in the workshop's areas for which it holds no valid
@@ -115,9 +108,16 @@ func whereAwaitingQuote(query *gorm.DB, actor model.Actor, now time.Time) *gorm.
 			actor.WorkshopID, calendar.ToDate(now))
 }
 
-func findRequestPage(query *gorm.DB, pageRequest database.PageRequest) (database.Page[RequestView], error) {
-	return database.FindNewestFirst(query, pageRequest, "requests.created_at", "requests.id",
+// findRequestPage returns a page of query as actor may see it.
+func findRequestPage(
+	db, query *gorm.DB, actor model.Actor, now time.Time, pageRequest database.PageRequest,
+) (database.Page[RequestView], error) {
+	page, err := database.FindNewestFirst(query, pageRequest, "requests.created_at", "requests.id",
 		func(view RequestView) database.TimeKey { return database.TimeKey{Time: view.CreatedAt, ID: view.ID} })
+	if err != nil {
+		return page, err
+	}
+	return page, prepareRequestViews(db, actor, now, page.Items)
 }
 
 func selectRequestViews(db *gorm.DB, actor model.Actor, now time.Time) *gorm.DB {

@@ -28,7 +28,7 @@ func buildWorkshop(input Input) (model.Workshop, error) {
 	fields := map[string]string{}
 
 	var ok bool
-	if workshop.Services, ok = selectCatalogIDs(catalog.ListServiceIDs(), input.Services); !ok {
+	if workshop.Services, ok = selectCatalogIDs(catalog.ListEntryIDs(catalog.Services), input.Services); !ok {
 		fields["services"] = "Choose services from the list."
 	}
 	if input.Areas == nil {
